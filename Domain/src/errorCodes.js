@@ -1,0 +1,13 @@
+/** The values of `details.code` in a callable's refusal. */
+export const ErrorCode = Object.freeze({
+  CODE_REJECTED: 'CODE_REJECTED',
+  HANDLE_TAKEN: 'HANDLE_TAKEN',
+  INVALID_INPUT: 'INVALID_INPUT',
+  LIMIT_REACHED: 'LIMIT_REACHED',
+  MAIL_FAILED: 'MAIL_FAILED',
+  NOT_ALLOWED: 'NOT_ALLOWED',
+  NOT_FOUND: 'NOT_FOUND',
+  RATE_LIMITED: 'RATE_LIMITED',
+  SUSPENDED: 'SUSPENDED',
+  WINDOW_CLOSED: 'WINDOW_CLOSED',
+});
