@@ -1,0 +1,32 @@
+import { onCall, onRequest } from 'firebase-functions/https';
+import { onSchedule } from 'firebase-functions/scheduler';
+import { CALLABLES, invokeCallable } from './callables.js';
+import { getClientIpAddress } from './clientAddress.js';
+import { JOBS, runJob } from './jobs.js';
+import { servePage } from './pages/servePage.js';
+
+const LONG_RUNNING = { timeoutSeconds: 540, memory: '512MiB' };
+
+/**
+ * Returns every deployable function by name. `getContext` is called per request, because secrets
+ * cannot be read at load time. `optionsByName` holds an entry's own deployment options.
+ */
+export function createFunctions({ getContext, optionsByName = {} }) {
+  const functions = {};
+
+  for (const name of Object.keys(CALLABLES)) {
+    const isLongRunning = name === 'deleteAccount' || name === 'exportAccount';
+    const options = { ...(isLongRunning && LONG_RUNNING), ...optionsByName[name] };
+    functions[name] = onCall(options, ({ auth, data, rawRequest }) =>
+      invokeCallable(getContext(), name, { auth, data, ipAddress: getClientIpAddress(rawRequest) }),
+    );
+  }
+  for (const [name, { schedule }] of Object.entries(JOBS)) {
+    functions[name] = onSchedule({ schedule, ...LONG_RUNNING }, () => runJob(getContext(), name));
+  }
+  functions.pages = onRequest({ ...LONG_RUNNING, ...optionsByName.pages }, (request, response) =>
+    servePage(getContext(), request, response),
+  );
+
+  return functions;
+}
