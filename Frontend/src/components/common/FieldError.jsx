@@ -1,0 +1,13 @@
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { colors } from '../../utils/tokens';
+import { AppText } from './AppText';
+
+export function FieldError({ message }) {
+  useAnnouncement(message);
+  if (!message) return null;
+  return (
+    <AppText role="alert" variant="caption" color={colors.alarm}>
+      {message}
+    </AppText>
+  );
+}

@@ -1,0 +1,40 @@
+import { StyleSheet, View } from 'react-native';
+import { formatTimeAgo } from '../../utils/format';
+import { colors, spacing } from '../../utils/tokens';
+import { AppText } from '../common/AppText';
+import { Card } from '../common/Card';
+import { Dot } from '../common/Dot';
+import { Touchable } from '../common/Touchable';
+import { Byline } from '../posts/Byline';
+
+export function NotificationCard({ notification, onOpen }) {
+  const { replyAuthorHandle, replyText, read, createdAt } = notification;
+  return (
+    <Card role="article" edgeColor={read ? null : colors.glow} isPadded={false}>
+      <Touchable style={styles.body} onPress={() => onOpen(notification)}>
+        <Byline
+          handle={replyAuthorHandle}
+          createdAt={createdAt}
+          formatAge={(ageMs) => `replied ${formatTimeAgo(ageMs)}`}
+        />
+        <AppText
+          variant={replyText ? 'body' : 'aside'}
+          color={read ? colors.soft : colors.ink}
+          numberOfLines={3}
+        >
+          {replyText ?? 'This reply is hidden while a moderator looks at it.'}
+        </AppText>
+        {!read && (
+          <View role="img" aria-label="Unread" style={styles.unread}>
+            <Dot />
+          </View>
+        )}
+      </Touchable>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { gap: spacing.sm, padding: spacing.md },
+  unread: { position: 'absolute', top: spacing.lg, right: spacing.md },
+});

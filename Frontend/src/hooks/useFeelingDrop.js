@@ -1,0 +1,33 @@
+import { useState } from 'react';
+import { useServices } from '../context/ServicesContext';
+import { findCurrentTileId, requestLocationPermission } from '../services/location';
+import { useAction } from './useAction';
+
+/** `step` is null, 'denied', 'choosing', 'noPosition', 'dropped' or 'replaced'. */
+export function useFeelingDrop() {
+  const { callFunction } = useServices();
+  const [step, setStep] = useState(null);
+
+  const start = useAction(
+    async () => setStep((await requestLocationPermission()) ? 'choosing' : 'denied'),
+    { errorMessages: { default: 'This phone could not be asked for its location.' } },
+  );
+
+  const submit = useAction(async (feeling) => {
+    const tileId = await findCurrentTileId();
+    if (!tileId) {
+      setStep('noPosition');
+      return;
+    }
+    try {
+      const { replaced } = await callFunction('dropFeeling', { tileId, feeling });
+      setStep(replaced ? 'replaced' : 'dropped');
+    } catch (error) {
+      // The sheet would cover the error toast.
+      setStep(null);
+      throw error;
+    }
+  });
+
+  return { step, start, submit, close: () => setStep(null) };
+}

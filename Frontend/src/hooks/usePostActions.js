@@ -1,0 +1,24 @@
+import { ErrorCode } from '@glowworm/domain/errorCodes';
+import { MAX_BLOCK_COUNT } from '@glowworm/domain/limits';
+import { useCallable } from './useAction';
+
+export const DELETE_CALLABLES = { pulse: 'deletePulse', reply: 'deleteReply' };
+
+export function usePostActions({ postType, post }) {
+  const report = useCallable('report', { successMessage: 'Thank you. A moderator will look.' });
+  const block = useCallable('setBlock', {
+    successMessage: `${post.authorHandle} is blocked.`,
+    errorMessages: {
+      [ErrorCode.LIMIT_REACHED]: `You can block up to ${MAX_BLOCK_COUNT} handles. Unblock one from Me first.`,
+    },
+  });
+  const deletion = useCallable(DELETE_CALLABLES[postType], {
+    successMessage: `Your ${postType} is deleted.`,
+  });
+
+  return {
+    reportPost: (reason) => report.run({ targetType: postType, targetId: post.id, reason }),
+    blockAuthor: () => block.run({ handle: post.authorHandle, blocked: true }),
+    deletePost: () => deletion.run({ id: post.id }),
+  };
+}
