@@ -1,0 +1,34 @@
+import { once } from 'node:events';
+import { simpleParser } from 'mailparser';
+import { SMTPServer } from 'smtp-server';
+import { LOOPBACK_HOST } from '../config.js';
+
+/** A real SMTP server that keeps what it receives. Port 0 picks a free port. */
+export async function startSmtpInbox(port, serverOptions = {}) {
+  const messages = [];
+  const server = new SMTPServer({
+    disabledCommands: ['AUTH', 'STARTTLS'],
+    disableReverseLookup: true,
+    closeTimeout: 1000,
+    onData(stream, session, callback) {
+      simpleParser(stream).then(({ subject, text }) => {
+        session.envelope.rcptTo.forEach(({ address }) =>
+          messages.unshift({ to: address, subject, text }),
+        );
+        callback();
+      }, callback);
+    },
+    ...serverOptions,
+  });
+  server.on('error', (error) => console.error(`SMTP inbox: ${error.message}`));
+  const listener = server.listen(port, LOOPBACK_HOST);
+  await once(listener, 'listening');
+
+  return {
+    port: listener.address().port,
+    /** Newest first. Without `address`, lists every message. */
+    listMessages: (address) =>
+      messages.filter(({ to }) => !address || to === address.trim().toLowerCase()),
+    stop: () => new Promise((resolve) => server.close(resolve)),
+  };
+}
