@@ -1,11 +1,8 @@
-const { version } = require('./package.json');
-
 const BACKGROUND_COLOR = '#0A0E19';
 
-module.exports = {
+export default {
   name: 'Glowworm',
   slug: 'glowworm',
-  version,
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'dark',

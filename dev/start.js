@@ -20,7 +20,7 @@ const WARMED_FUNCTIONS = [
 const { values: flags } = parseArgs({ options: { lan: { type: 'boolean' } } });
 
 function printErrorLine(line) {
-  if (/error|failed/i.test(line)) console.error(line);
+  if (/Error|ERROR|failed/.test(line)) console.error(line);
 }
 
 async function startApp(stack) {

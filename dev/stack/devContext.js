@@ -10,6 +10,12 @@ import { createFilePushChannel } from './filePushChannel.js';
 // Without this, firebase-admin probes the cloud metadata address.
 process.env.METADATA_SERVER_DETECTION = 'none';
 
+export const DEV_SETTINGS = {
+  addressSecret: 'a-secret-for-the-local-emulators-only',
+  callerCodeLimitPerHour: 1000,
+  contactEmail: CONTACT_EMAIL,
+};
+
 /** The environment that points firebase-admin at the emulators. */
 export function getEmulatorEnv(ports) {
   return {
@@ -27,10 +33,6 @@ export function createDevContext({ stateDirectory, smtpPort }) {
     clock: createFileClock(`${stateDirectory}/clock-offset`),
     mailer: createSmtpMailer({ host: LOOPBACK_HOST, port: smtpPort, from: 'codes@glowworm.test' }),
     pushChannel: createFilePushChannel(`${stateDirectory}/pushes.jsonl`),
-    settings: {
-      addressSecret: 'a-secret-for-the-local-emulators-only',
-      callerCodeLimitPerHour: 1000,
-      contactEmail: CONTACT_EMAIL,
-    },
+    settings: DEV_SETTINGS,
   });
 }

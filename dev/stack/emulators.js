@@ -7,7 +7,7 @@ const RULES_PATH = path.join(import.meta.dirname, '../../Backend/firestore.rules
 const FUNCTIONS_DIRECTORY = path.join(import.meta.dirname, '../functions');
 
 function createFirebaseConfig({ host, ports, stateDirectory }) {
-  const emulators = { ui: { enabled: false } };
+  const emulators = { ui: { enabled: false }, singleProjectMode: false };
   for (const name of ['auth', 'firestore', 'functions', 'hub', 'logging', 'eventarc', 'tasks']) {
     emulators[name] = { host, port: ports[name] };
   }

@@ -1,8 +1,12 @@
 import { PUSH_COLLAPSE_MS } from '@glowworm/domain/limits';
 import { REPLY_NOTICE } from '@glowworm/domain/notifications';
+import { SECOND_MS } from '@glowworm/domain/time';
 import * as logger from 'firebase-functions/logger';
+import pTimeout from 'p-timeout';
 import { runAsMember } from '../core/callers.js';
 import { runTransaction } from '../core/transactions.js';
+
+const PUSH_TIMEOUT_MS = 3 * SECOND_MS;
 
 function isPushDue(recipient, nowMs) {
   if (!recipient.get('notifyReplies')) return false;
@@ -47,12 +51,9 @@ export function createNotification(context, transaction, reply) {
 export async function pushNotification(context, reply) {
   try {
     const endpoint = await claimPushWindow(context, reply);
-    if (!endpoint) return;
-    await context.pushChannel?.send(endpoint, {
-      body: REPLY_NOTICE,
-      pulseId: reply.pulseId,
-      replyId: reply.id,
-    });
+    if (!endpoint || !context.pushChannel) return;
+    const message = { body: REPLY_NOTICE, pulseId: reply.pulseId, replyId: reply.id };
+    await pTimeout(context.pushChannel.send(endpoint, message), { milliseconds: PUSH_TIMEOUT_MS });
   } catch (error) {
     // The error's message may quote the endpoint.
     logger.error('Push delivery failed.', { name: error.name, code: error.code });

@@ -5,7 +5,7 @@ import { applyOpacity, colors, feelingColors } from '../utils/tokens';
 import { useRegionTiles } from './useMapData';
 
 const WORLD_CENTER = { latitude: 30, longitude: 0 };
-const SPANS_IN_DEGREES = { continent: 50, cellCluster: 1.1, tileCluster: 0.4, tile: 0.5 };
+const SPANS_IN_DEGREES = { continent: 50, cellCluster: 1.3, tileCluster: 0.4, tile: 0.9 };
 
 function createViewport(center, spanName) {
   const span = SPANS_IN_DEGREES[spanName];

@@ -67,10 +67,10 @@ export function TabBar({ state, navigation, insets }) {
         label="New pulse"
         Icon={PlusIcon}
         iconSize={26}
-        variant={isOffline ? 'plain' : 'primary'}
+        variant="primary"
         disabled={isOffline}
-        isDimmed={false}
-        style={[styles.compose, isOffline ? styles.composeDisabled : styles.composeEnabled]}
+
+        style={[styles.compose, !isOffline && styles.composeHalo]}
         onPress={() => navigation.navigate('Compose')}
       />
     </View>
@@ -96,6 +96,5 @@ const styles = StyleSheet.create({
     width: COMPOSE_SIZE,
     height: COMPOSE_SIZE,
   },
-  composeEnabled: { boxShadow: `0 0 14px 4px ${applyOpacity(colors.glow, 0.3)}` },
-  composeDisabled: { backgroundColor: colors.border },
+  composeHalo: { boxShadow: `0 0 14px 4px ${applyOpacity(colors.glow, 0.3)}` },
 });

@@ -31,7 +31,13 @@ export const fonts = {
 
 export const typography = {
   wordmark: { fontFamily: fonts.serif, fontSize: 42, lineHeight: 54, color: colors.glow },
-  title: { fontFamily: fonts.serif, fontSize: 28, lineHeight: 38, color: colors.ink },
+  title: {
+    fontFamily: fonts.serif,
+    fontVariant: ['lining-nums'],
+    fontSize: 28,
+    lineHeight: 38,
+    color: colors.ink,
+  },
   heading: { fontFamily: fonts.serif, fontSize: 20, lineHeight: 28, color: colors.ink },
   pulse: { fontFamily: fonts.serif, fontSize: 18, lineHeight: 27, color: colors.ink },
   aside: { fontFamily: fonts.serifItalic, fontSize: 16, lineHeight: 24, color: colors.soft },

@@ -5,7 +5,13 @@ import { ApiError } from '../../core/errors.js';
 import { getDailyQuota } from '../dailyCounts.js';
 import { assertVisible, getPostRef, getVisiblePulse } from '../posts.js';
 import { updatePostStatus } from './postStatus.js';
-import { countOpenReports, createReasonCounts, getPriority, getQueueItemRef } from './queue.js';
+import {
+  countOpenReports,
+  createReasonCounts,
+  getPriority,
+  getQueueItemRef,
+  queryReportsAgainst,
+} from './queue.js';
 
 async function getParentPulse(context, targetType, post) {
   if (targetType !== 'reply') return null;
@@ -14,8 +20,13 @@ async function getParentPulse(context, targetType, post) {
   return { id, authorId, authorHandle, text };
 }
 
-async function offerHelp(context, transaction, authorId) {
-  const author = await context.collections.users.doc(authorId).get();
+async function offerHelpOnce(context, transaction, report) {
+  const earlierReports = await queryReportsAgainst(context, report)
+    .where('reason', '==', 'self_harm')
+    .limit(1)
+    .get();
+  if (!earlierReports.empty) return;
+  const author = await context.collections.users.doc(report.targetAuthorId).get();
   if (author.exists) transaction.update(author.ref, { isHelpOfferPending: true });
 }
 
@@ -38,9 +49,7 @@ async function enqueueReport(context, transaction, { report, post, parentPulse, 
     createdAt: queueItem.get('createdAt') ?? report.createdAt,
   });
   if (isHidden) await updatePostStatus(context, transaction, post, { status: 'hidden' });
-  if (report.reason === 'self_harm' && reasonCounts.self_harm === 1) {
-    await offerHelp(context, transaction, authorId);
-  }
+  if (report.reason === 'self_harm') await offerHelpOnce(context, transaction, report);
 }
 
 export function fileReport(context, caller, { targetType, targetId, reason }) {

@@ -22,7 +22,7 @@ export function FeelingIcon({ feeling, size = 16 }) {
 /** The non-zero counts, as icons. */
 export function FeelingCounts({ counts }) {
   return (
-    <Row wraps style={styles.counts}>
+    <Row gap="md" wraps>
       {FEELINGS.filter((feeling) => counts[feeling] > 0).map((feeling) => (
         <Row key={feeling} role="img" aria-label={`${feeling} ${counts[feeling]}`} gap="xs">
           <FeelingIcon feeling={feeling} />
@@ -53,7 +53,12 @@ export function FeelingPicker({ counts, selectedFeeling, onSelect, ...touchableP
             {...touchableProps}
           >
             <FeelingIcon feeling={feeling} size={sizes.icon} />
-            <AppText variant="tab" color={isSelected ? colors.ink : colors.soft}>
+            <AppText
+              variant="tab"
+              isCentered
+              style={styles.name}
+              color={isSelected ? colors.ink : colors.soft}
+            >
               {feeling}
             </AppText>
             {counts && (
@@ -69,11 +74,11 @@ export function FeelingPicker({ counts, selectedFeeling, onSelect, ...touchableP
 }
 
 const styles = StyleSheet.create({
-  counts: { columnGap: spacing.md },
+  // Gives equal buttons at the default text size. Larger text widens and wraps them.
+  name: { minWidth: 45 },
   option: {
     flexGrow: 1,
-    // Equal widths at the default text size; larger text widens and wraps them.
-    minWidth: 47,
+
     alignItems: 'center',
     gap: 2,
     paddingVertical: spacing.sm,

@@ -7,6 +7,7 @@ const VARIANTS = {
   raised: { backgroundColor: colors.raised, iconColor: colors.ink },
   plain: { backgroundColor: 'transparent', iconColor: colors.soft },
   primary: { backgroundColor: colors.glow, iconColor: colors.night },
+  primaryDisabled: { backgroundColor: colors.border, iconColor: colors.soft },
 };
 
 export function IconButton({
@@ -15,13 +16,17 @@ export function IconButton({
   variant = 'raised',
   iconSize = sizes.icon,
   hasDot,
+  disabled,
   style,
   ...touchableProps
 }) {
-  const { backgroundColor, iconColor } = VARIANTS[variant];
+  const isMuted = variant === 'primary' && disabled;
+  const { backgroundColor, iconColor } = VARIANTS[isMuted ? 'primaryDisabled' : variant];
   return (
     <Touchable
       aria-label={label}
+      disabled={disabled}
+      isDimmed={Boolean(disabled) && !isMuted}
       style={[styles.button, { backgroundColor }, style]}
       {...touchableProps}
     >

@@ -20,11 +20,7 @@ function Reactions({ pulse }) {
         disabled={isOwnPulse || !canWrite}
         isDimmed={!canWrite}
       />
-      {isOwnPulse && (
-        <AppText variant="caption">
-          This is your pulse. These are the feelings that others left.
-        </AppText>
-      )}
+      {isOwnPulse && <AppText variant="caption">What others felt about your pulse.</AppText>}
     </>
   );
 }

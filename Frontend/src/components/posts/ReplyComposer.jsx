@@ -1,7 +1,7 @@
 import { DAILY_LIMITS } from '@glowworm/domain/limits';
 import { StyleSheet } from 'react-native';
 import { useComposer } from '../../hooks/useComposer';
-import { colors, sizes, spacing } from '../../utils/tokens';
+import { colors, spacing } from '../../utils/tokens';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
 import { SendHorizontalIcon } from '../common/icons';
@@ -26,7 +26,7 @@ export function ReplyComposer({ pulseId, acceptsReplies, onSent }) {
   return (
     <Column gap="sm" style={styles.bar}>
       {composer.remaining === 0 && <LimitNotice />}
-      <Row style={styles.inputRow}>
+      <Row>
         <Input
           aria-label="Write a reply"
           placeholder="Write a reply"
@@ -63,13 +63,12 @@ const styles = StyleSheet.create({
     borderTopColor: colors.border,
     backgroundColor: colors.night,
   },
-  inputRow: { alignItems: 'flex-end' },
   input: {
     flex: 1,
     maxHeight: 120,
     paddingTop: spacing.md,
-    paddingBottom: spacing.sm,
+    paddingBottom: spacing.xs,
     textAlignVertical: 'top',
   },
-  send: { width: sizes.button, height: sizes.button },
+  send: { width: 48, height: 48 },
 });

@@ -1,5 +1,5 @@
 import { ROLL_CALL_DURATION_MS } from '@glowworm/domain/rollCall';
-import { SECOND_MS } from '@glowworm/domain/time';
+import { DAY_MS, SECOND_MS } from '@glowworm/domain/time';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -29,7 +29,7 @@ function describeFinalCount({ count, hasCheckedIn }) {
 export function UpcomingPhase({ countdownMs }) {
   return (
     <>
-      <RollCallDial>
+      <RollCallDial progress={1 - countdownMs / DAY_MS}>
         <Countdown durationMs={countdownMs} />
         <AppText variant="caption">until Roll Call</AppText>
       </RollCallDial>

@@ -5,7 +5,7 @@ import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { StackHeader } from '../../components/common/Headers';
 import { Input } from '../../components/common/Input';
-import { Row } from '../../components/common/Layout';
+import { Column, Row } from '../../components/common/Layout';
 import { ScrollScreen } from '../../components/common/Screen';
 import { DraftFeedback, DraftLength } from '../../components/posts/DraftFeedback';
 import { LimitNotice } from '../../components/safety/LimitNotice';
@@ -55,9 +55,14 @@ export function ComposeScreen({ navigation }) {
         onChangeText={composer.setText}
         style={styles.input}
       />
-      <AppText variant="aside" isCentered>
-        As {handle}. It stays in the Colony for 48 hours.
-      </AppText>
+      <Column gap="xs">
+        <AppText variant="caption" isCentered>
+          as {handle}
+        </AppText>
+        <AppText variant="aside" isCentered>
+          It stays in the Colony for 48 hours.
+        </AppText>
+      </Column>
     </ScrollScreen>
   );
 }

@@ -1,4 +1,5 @@
 import { EARLIEST_BIRTH_DATE, MINIMUM_AGE } from '@glowworm/domain/age';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
@@ -10,7 +11,7 @@ import { HelpButton } from '../../components/safety/HelpButton';
 import { useServices } from '../../context/ServicesContext';
 import { useAgeCheck } from '../../hooks/useAgeCheck';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { colors } from '../../utils/tokens';
+import { colors, spacing } from '../../utils/tokens';
 
 const FIELD_LABEL = 'Date of birth';
 const UNDERAGE_MESSAGE = `Glowworm is only for people aged ${MINIMUM_AGE} and over.`;
@@ -34,7 +35,7 @@ export function AgeGateScreen({ navigation }) {
   return (
     <ScrollScreen>
       <HangingThreads />
-      <Column gap="sm">
+      <Column gap="sm" style={styles.intro}>
         <AppText role="heading" variant="wordmark">
           Glowworm
         </AppText>
@@ -68,3 +69,5 @@ export function AgeGateScreen({ navigation }) {
     </ScrollScreen>
   );
 }
+
+const styles = StyleSheet.create({ intro: { marginBottom: spacing.sm } });

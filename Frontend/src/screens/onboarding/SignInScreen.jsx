@@ -50,7 +50,10 @@ function CodeStep({ signIn: { email, codeField, confirmCode, resendCode, changeA
         />
       }
     >
-      <AppText variant="pulse">We sent a code to {email}.</AppText>
+      <Column>
+        <AppText variant="pulse">We sent a code to</AppText>
+        <AppText variant="strong">{email}</AppText>
+      </Column>
       <TextField
         label="Code"
         field={codeField}
