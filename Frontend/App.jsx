@@ -16,7 +16,11 @@ import { createStore } from './src/store/createStore';
 
 async function createRuntime(createParts) {
   const services = createServices(createParts());
-  const [store] = await Promise.all([createStore(services), loadFonts(FONT_SOURCES)]);
+  // The app stays usable in the system's typeface if a font does not load.
+  const [store] = await Promise.all([
+    createStore(services),
+    loadFonts(FONT_SOURCES).catch(() => {}),
+  ]);
   return { services, store };
 }
 

@@ -23,6 +23,10 @@ export function createDevConsole({ context, inbox, isReady }) {
   });
   app.get('/api/ready', (request, response) => response.sendStatus(isReady() ? 200 : 503));
   app.get('/api/mail', (request, response) => response.json(inbox.listMessages(request.query.to)));
+  app.post('/api/smtp', (request, response) => {
+    inbox.setDown(request.body?.isDown === true);
+    response.json({});
+  });
   app.get('/api/pushes', async (request, response) => {
     response.json(await context.pushChannel.listPushes());
   });

@@ -6,10 +6,12 @@ import { LOOPBACK_HOST } from '../config.js';
 /** A real SMTP server that keeps what it receives. Port 0 picks a free port. */
 export async function startSmtpInbox(port, serverOptions = {}) {
   const messages = [];
+  let isDown = false;
   const server = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 1000,
+    onConnect: (session, callback) => callback(isDown ? new Error('Service not available') : null),
     onData(stream, session, callback) {
       simpleParser(stream).then(({ subject, text }) => {
         session.envelope.rcptTo.forEach(({ address }) =>
@@ -29,6 +31,9 @@ export async function startSmtpInbox(port, serverOptions = {}) {
     /** Newest first. Without `address`, lists every message. */
     listMessages: (address) =>
       messages.filter(({ to }) => !address || to === address.trim().toLowerCase()),
+    setDown(value) {
+      isDown = value;
+    },
     stop: () => new Promise((resolve) => server.close(resolve)),
   };
 }

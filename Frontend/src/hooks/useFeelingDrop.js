@@ -2,14 +2,19 @@ import { useState } from 'react';
 import { useServices } from '../context/ServicesContext';
 import { findCurrentTileId, requestLocationPermission } from '../services/location';
 import { useAction } from './useAction';
+import { useWriteAccess } from './useWriteAccess';
 
-/** `step` is null, 'denied', 'choosing', 'noPosition', 'dropped' or 'replaced'. */
+/** `step` is null, 'suspended', 'denied', 'choosing', 'noPosition', 'dropped' or 'replaced'. */
 export function useFeelingDrop() {
   const { callFunction } = useServices();
+  const { isSuspended } = useWriteAccess();
   const [step, setStep] = useState(null);
 
   const start = useAction(
-    async () => setStep((await requestLocationPermission()) ? 'choosing' : 'denied'),
+    async () => {
+      if (isSuspended) setStep('suspended');
+      else setStep((await requestLocationPermission()) ? 'choosing' : 'denied');
+    },
     { errorMessages: { default: 'This phone could not be asked for its location.' } },
   );
 

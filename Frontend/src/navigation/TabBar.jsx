@@ -7,7 +7,7 @@ import { HandIcon, MapIcon, PlusIcon, SparklesIcon, UserIcon } from '../componen
 import { Touchable } from '../components/common/Touchable';
 import { useHasOpenReports } from '../hooks/useHasOpenReports';
 import { selectIsOffline } from '../store/selectors';
-import { applyOpacity, colors, spacing } from '../utils/tokens';
+import { applyOpacity, colors, MAX_DISPLAY_FONT_SCALE, spacing } from '../utils/tokens';
 
 const TABS = {
   Colony: { label: 'Colony', Icon: SparklesIcon },
@@ -39,7 +39,12 @@ function Tab({ route, isSelected, hasDot, navigation, style }) {
         <Icon size={22} color={color} />
         {hasDot && <Dot style={styles.dot} />}
       </View>
-      <AppText variant="tab" color={color} isCentered maxFontSizeMultiplier={1.3}>
+      <AppText
+        variant="tab"
+        color={color}
+        isCentered
+        maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
+      >
         {label}
       </AppText>
     </Touchable>

@@ -1,5 +1,5 @@
 import { ScrollView, StyleSheet } from 'react-native';
-import { Button } from '../components/common/Button';
+import { BaseButton } from '../components/common/Button';
 import { EmptyState } from '../components/common/Placeholders';
 import { MissingSettingsError } from '../config/settings';
 import { useSplashDismissal } from '../hooks/useSplashDismissal';
@@ -17,7 +17,7 @@ export function ErrorScreen({ error, resetErrorBoundary }) {
             title="Something went wrong"
             message="Your drafts are safe, and nothing about this was sent anywhere."
           />
-          <Button label="Try again" onPress={resetErrorBoundary} />
+          <BaseButton label="Try again" onPress={resetErrorBoundary} />
         </>
       )}
     </ScrollView>

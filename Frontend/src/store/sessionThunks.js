@@ -1,5 +1,5 @@
 import { getDeviceTimezone } from '../services/device';
-import { selectIsOffline, selectProfile, selectUserId } from './selectors';
+import { selectIsOffline, selectUserId } from './selectors';
 import { clockSynced } from './slices/deviceSlice';
 import {
   deletionFailed,
@@ -40,8 +40,7 @@ export function syncSettings() {
 
 export function signOut() {
   return async (dispatch, getState, services) => {
-    const state = getState();
-    if (selectProfile(state)?.pushEndpoint && !selectIsOffline(state)) {
+    if (services.pushChannel && !selectIsOffline(getState())) {
       // A failure must not keep someone signed in. `applyAuthState` unregisters the device anyway.
       await services.callFunction('updateSettings', { pushEndpoint: null }).catch(() => {});
     }

@@ -3,8 +3,15 @@ import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@glowworm/domain/time';
 
 export const REASON_LABELS = { spam: 'spam', hate: 'hate', self_harm: 'self-harm', other: 'other' };
 
+// Created once, because Hermes builds each formatter through a native call.
+const NUMBER_FORMAT = new Intl.NumberFormat('en-GB');
+
+export function formatNumber(value) {
+  return NUMBER_FORMAT.format(value);
+}
+
 export function formatCount(count, singular, plural = `${singular}s`) {
-  return `${count.toLocaleString('en-GB')} ${count === 1 ? singular : plural}`;
+  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
 }
 
 export function formatReplyCount(count) {

@@ -1,5 +1,6 @@
 import { getBearingDegrees, getDistanceMeters } from '@glowworm/domain/geo';
 import { getTileCenter } from '@glowworm/domain/tiles';
+import { formatNumber } from './format';
 
 const COMPASS_POINTS = [
   'north',
@@ -27,5 +28,5 @@ export function describeTileLocation(tileId, originTileId) {
   const origin = getTileCenter(originTileId);
   const kilometers = Math.round(getDistanceMeters(origin, center) / 1000);
   const pointIndex = Math.round(getBearingDegrees(origin, center) / 45) % COMPASS_POINTS.length;
-  return `${kilometers.toLocaleString('en-GB')} km ${COMPASS_POINTS[pointIndex]} of your last tile`;
+  return `${formatNumber(kilometers)} km ${COMPASS_POINTS[pointIndex]} of your last tile`;
 }

@@ -29,6 +29,8 @@ export const fonts = {
   sansBold: 'DMSans_600SemiBold',
 };
 
+export const MAX_DISPLAY_FONT_SCALE = 1.25;
+
 export const typography = {
   wordmark: { fontFamily: fonts.serif, fontSize: 42, lineHeight: 54, color: colors.glow },
   title: {

@@ -1,9 +1,15 @@
 import { StyleSheet, Text } from 'react-native';
-import { typography } from '../../utils/tokens';
+import { MAX_DISPLAY_FONT_SCALE, typography } from '../../utils/tokens';
+
+// Text that is already large grows less with the system's text size, as in the systems' own bars.
+const DISPLAY_VARIANTS = ['wordmark', 'title', 'numeral'];
 
 export function AppText({ variant = 'body', color, isCentered, style, ...textProps }) {
   return (
     <Text
+      maxFontSizeMultiplier={
+        DISPLAY_VARIANTS.includes(variant) ? MAX_DISPLAY_FONT_SCALE : undefined
+      }
       style={[
         styles.text,
         typography[variant],
@@ -18,6 +24,6 @@ export function AppText({ variant = 'body', color, isCentered, style, ...textPro
 
 const styles = StyleSheet.create({
   // Lets text wrap inside a row instead of overflowing it.
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
   centered: { textAlign: 'center' },
 });

@@ -12,27 +12,29 @@ const LABEL_COLORS = {
   quiet: colors.soft,
 };
 
-/** `needsConnection` disables the button while the app is offline. */
-export function Button({
+/** Needs no store, so the error screen can use it. */
+export function BaseButton({
   label,
   variant = 'primary',
   isCompact,
   isBusy,
-  needsConnection,
   disabled,
   style,
   ...touchableProps
 }) {
-  const isUnavailable = useSelector((state) =>
-    Boolean(disabled || (needsConnection && selectIsOffline(state))),
-  );
-  const color = LABEL_COLORS[variant];
+  const isMuted = variant === 'primary' && Boolean(disabled);
+  const color = isMuted ? colors.soft : LABEL_COLORS[variant];
   return (
     <Touchable
       aria-busy={isBusy}
-      disabled={isUnavailable || isBusy}
-      isDimmed={isUnavailable}
-      style={[styles.button, styles[variant], isCompact && styles.compact, style]}
+      disabled={disabled || isBusy}
+      isDimmed={Boolean(disabled) && !isMuted}
+      style={[
+        styles.button,
+        isMuted ? styles.muted : styles[variant],
+        isCompact && styles.compact,
+        style,
+      ]}
       {...touchableProps}
     >
       {isBusy && <ActivityIndicator aria-hidden color={color} />}
@@ -41,6 +43,12 @@ export function Button({
       </AppText>
     </Touchable>
   );
+}
+
+/** `needsConnection` disables the button while the app is offline. */
+export function Button({ needsConnection = false, disabled, ...buttonProps }) {
+  const lacksConnection = useSelector((state) => needsConnection && selectIsOffline(state));
+  return <BaseButton disabled={disabled || lacksConnection} {...buttonProps} />;
 }
 
 const styles = StyleSheet.create({
@@ -63,6 +71,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.glow,
     boxShadow: `0 4px 20px ${applyOpacity(colors.glow, 0.25)}`,
   },
+  muted: { backgroundColor: colors.raised },
   secondary: { borderWidth: 1, borderColor: colors.outline },
   danger: { borderWidth: 1, borderColor: applyOpacity(colors.alarm, 0.45) },
   quiet: { minHeight: sizes.touchTarget },

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { sizes, spacing } from '../../utils/tokens';
+import { MAX_DISPLAY_FONT_SCALE, sizes, spacing } from '../../utils/tokens';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { ArrowLeftIcon, XIcon } from './icons';
@@ -17,7 +17,12 @@ export function StackHeader({ title, isModal, action }) {
         onPress={navigation.goBack}
       />
       <Column fills>
-        <AppText role="heading" variant="heading" isCentered>
+        <AppText
+          role="heading"
+          variant="heading"
+          isCentered
+          maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
+        >
           {title}
         </AppText>
       </Column>

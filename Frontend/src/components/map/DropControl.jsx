@@ -26,6 +26,7 @@ const STEP_COPY = {
     title: 'We could not find your tile',
     message: 'Your phone gave no position. Check that location is on, then try again.',
   },
+  suspended: { title: 'Not for now' },
   dropped: { title: 'Your feeling is counted', message: VISIBILITY_NOTE },
   replaced: {
     title: 'Your feeling is counted',
@@ -41,6 +42,7 @@ function StepControls({ drop: { step, start, submit, close }, canWrite }) {
     openSystemSettings();
   }
 
+  if (step === 'suspended') return <SuspensionNotice />;
   if (step === 'denied') return <Button label="Open settings" onPress={openSettings} />;
   if (step === 'noPosition') return <Button label="Try again" onPress={start.run} />;
   if (step !== 'choosing') return <Button label="Done" onPress={close} />;
@@ -54,8 +56,8 @@ function StepControls({ drop: { step, start, submit, close }, canWrite }) {
 
 export function DropControl() {
   const drop = useFeelingDrop();
-  const { canWrite, isSuspended } = useWriteAccess();
-  if (isSuspended) return <SuspensionNotice />;
+  const { canWrite } = useWriteAccess();
+  const { title, message } = STEP_COPY[drop.step] ?? {};
   return (
     <>
       <Button
@@ -65,8 +67,8 @@ export function DropControl() {
         onPress={drop.start.run}
       />
       {drop.step && (
-        <Sheet title={STEP_COPY[drop.step].title} onClose={drop.close}>
-          <AppText color={colors.soft}>{STEP_COPY[drop.step].message}</AppText>
+        <Sheet title={title} onClose={drop.close}>
+          {message && <AppText color={colors.soft}>{message}</AppText>}
           <StepControls drop={drop} canWrite={canWrite} />
         </Sheet>
       )}

@@ -8,20 +8,13 @@ import { SendHorizontalIcon } from '../common/icons';
 import { Input } from '../common/Input';
 import { Column, Row } from '../common/Layout';
 import { LimitNotice } from '../safety/LimitNotice';
-import { SuspensionNotice } from '../safety/SuspensionNotice';
 import { DraftFeedback, DraftLength } from './DraftFeedback';
 
 /** When the pulse no longer `acceptsReplies`, a half-written reply stays on screen. */
 export function ReplyComposer({ pulseId, acceptsReplies, onSent }) {
   const composer = useComposer({ pulseId, onSent });
-  if (!acceptsReplies && !composer.text) return null;
-  if (composer.isSuspended) {
-    return (
-      <Column style={styles.bar}>
-        <SuspensionNotice />
-      </Column>
-    );
-  }
+  const canReply = acceptsReplies && !composer.isSuspended;
+  if (!canReply && !composer.text) return null;
 
   return (
     <Column gap="sm" style={styles.bar}>
@@ -39,7 +32,7 @@ export function ReplyComposer({ pulseId, acceptsReplies, onSent }) {
           label="Send reply"
           Icon={SendHorizontalIcon}
           variant="primary"
-          disabled={!acceptsReplies || !composer.canSend || composer.isSending}
+          disabled={!canReply || !composer.canSend || composer.isSending}
           onPress={composer.send}
           style={styles.send}
         />

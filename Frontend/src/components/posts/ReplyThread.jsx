@@ -8,6 +8,7 @@ import { Button } from '../common/Button';
 import { Column } from '../common/Layout';
 import { LiveList } from '../common/LiveList';
 import { Aside } from '../common/Placeholders';
+import { SuspensionNotice } from '../safety/SuspensionNotice';
 import { PulseDetailCard } from './PulseDetailCard';
 import { ReplyRow } from './ReplyRow';
 
@@ -29,10 +30,12 @@ export function ReplyThread({ pulse, focusedReplyId, onClearFocus, onOpenOptions
 
   return (
     <LiveList
+      key={isPartial ? 'partial' : 'full'}
       list={list}
       renderItem={renderItem}
       ListHeaderComponent={
         <Column gap="md" style={styles.header}>
+          <SuspensionNotice />
           <PulseDetailCard pulse={pulse} onOpenOptions={onOpenOptions} />
           <AppText variant="label">Replies</AppText>
           {isPartial && (

@@ -11,6 +11,7 @@ export function Countdown({ durationMs }) {
       {[...text].map((character, index) => (
         <AppText
           key={index}
+          variant="numeral"
           isCentered
           style={[styles.character, character !== ':' && styles.digit]}
         >
@@ -22,6 +23,6 @@ export function Countdown({ durationMs }) {
 }
 
 const styles = StyleSheet.create({
-  character: { fontSize: 30, lineHeight: 40 },
-  digit: { minWidth: 21 },
+  character: { fontSize: 28, lineHeight: 38 },
+  digit: { minWidth: 19 },
 });

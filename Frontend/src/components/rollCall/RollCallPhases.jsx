@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { selectIsOffline } from '../../store/selectors';
-import { formatCount, formatCountdown } from '../../utils/format';
+import { formatCount, formatCountdown, formatNumber } from '../../utils/format';
 import { applyOpacity, colors, radii } from '../../utils/tokens';
 import { AppText } from '../common/AppText';
 import { Column } from '../common/Layout';
@@ -16,7 +16,7 @@ import { RollCallDial } from './RollCallDial';
 function MemberCount({ count }) {
   return (
     <AppText variant="numeral" isCentered>
-      {count?.toLocaleString('en-GB') ?? '…'}
+      {count === undefined ? '…' : formatNumber(count)}
     </AppText>
   );
 }
