@@ -1,3 +1,7 @@
+import { assertRequiredSettings } from './src/config/settings.js';
+
+assertRequiredSettings();
+
 const BACKGROUND_COLOR = '#0A0E19';
 
 export default {

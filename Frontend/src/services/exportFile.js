@@ -8,7 +8,7 @@ export const exportFile = {
   async share(json) {
     const file = getFile();
     file.create({ overwrite: true });
-    await file.write(json);
+    file.write(json);
     await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
   },
   remove() {

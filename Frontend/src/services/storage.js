@@ -3,13 +3,14 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 // The number is the storage format's version.
 const KEY_PREFIX = 'glowworm/1/';
 
-/** Resolves to an object with the saved value of each of `names` that has one. */
+async function loadEntry(name) {
+  return [name, JSON.parse(await AsyncStorage.getItem(KEY_PREFIX + name))];
+}
+
+/** Resolves to the saved values by name. One unreadable entry does not cost the others. */
 export async function loadValues(names) {
-  const pairs = await AsyncStorage.multiGet(names.map((name) => KEY_PREFIX + name));
-  const entries = pairs
-    .filter(([, json]) => json !== null)
-    .map(([key, json]) => [key.slice(KEY_PREFIX.length), JSON.parse(json)]);
-  return Object.fromEntries(entries);
+  const entries = await Promise.all(names.map((name) => loadEntry(name).catch(() => [name, null])));
+  return Object.fromEntries(entries.filter(([, value]) => value !== null));
 }
 
 /** Saving `undefined` removes the entry. */

@@ -24,14 +24,13 @@ function rootReducer(state, action) {
 }
 
 export async function createStore(services) {
-  const savedState = await loadSavedState();
   const store = configureStore({
     reducer: rootReducer,
-    preloadedState: savedState,
+    preloadedState: await loadSavedState(),
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({ thunk: { extraArgument: services } }),
     devTools: false,
   });
-  startPersistence(store, savedState);
+  startPersistence(store);
   return store;
 }

@@ -3,6 +3,9 @@ import isDeepEqual from 'fast-deep-equal';
 import { BLOCKS_KEY, FEED_KEY } from '../services/queries';
 import { loadValues, saveValue } from '../services/storage';
 import { selectProfilePath, selectUserId } from './selectors';
+import { errorShown } from './slices/toastSlice';
+
+const SAVE_FAILED_MESSAGE = 'We could not save to this phone. Its storage may be full.';
 
 /** Just what Colony needs to draw itself without a connection. */
 function selectSavedCache(state) {
@@ -33,15 +36,15 @@ export function loadSavedState() {
 }
 
 /** Mirrors the saved slices to storage while a member is signed in, and removes them otherwise. */
-export function startPersistence(store, savedState) {
-  const lastValues = { ...savedState };
+export function startPersistence(store) {
+  const lastValues = {};
   store.subscribe(() => {
     const state = store.getState();
     for (const [name, selectValue] of Object.entries(SAVED_SLICES)) {
       const value = selectUserId(state) ? selectValue(state) : undefined;
-      if (isDeepEqual(value, lastValues[name])) continue;
+      if (name in lastValues && isDeepEqual(value, lastValues[name])) continue;
       lastValues[name] = value;
-      saveValue(name, value);
+      saveValue(name, value).catch(() => store.dispatch(errorShown(SAVE_FAILED_MESSAGE)));
     }
   });
 }
