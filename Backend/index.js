@@ -1,3 +1,4 @@
+import { once } from 'es-toolkit';
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
@@ -36,8 +37,8 @@ function sendMail(message) {
 }
 
 // Secrets are read on use, because each is bound only to the functions that need it.
-function getContext() {
-  return createContext({
+const getContext = once(() =>
+  createContext({
     db: getFirestore(),
     auth: getAuth(),
     clock: { now: Date.now },
@@ -50,8 +51,8 @@ function getContext() {
       callerCodeLimitPerHour: callerCodeLimit.value(),
       contactEmail: contactEmail.value(),
     },
-  });
-}
+  }),
+);
 
 export const {
   requestSignInCode,

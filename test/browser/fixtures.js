@@ -12,7 +12,7 @@ export const stateDirectory = process.env.GLOWWORM_STATE_DIRECTORY;
 const context = createDevContext({ stateDirectory, smtpPort: APP_PORTS.smtp });
 
 /** Sets up and inspects the stack's database from outside the app. */
-export const colony = { ...createColony(context), context };
+export const colony = createColony(context);
 
 export const test = baseTest.extend({
   /** `openApp(member)` gives a phone on Colony, and `openApp()` one on the Age gate. */

@@ -3,19 +3,12 @@ import { PROJECT_ID } from '../../dev/config.js';
 import { getServiceUrl } from './appStack.js';
 import { extractCode, LONDON_TILE_ID } from './colony.js';
 import { installFirestoreProbe } from './firestoreProbe.js';
+import { requestJson } from './http.js';
 
 export const PHONE_POSITION = getTileCenter(LONDON_TILE_ID);
 
-/** GETs a dev console route, or POSTs `body` to it. */
-export async function callDevConsole(route, body) {
-  const init = body && {
-    method: 'POST',
-    headers: { 'Content-Type': 'application/json' },
-    body: JSON.stringify(body),
-  };
-  const response = await fetch(`${getServiceUrl('console')}/api/${route}`, init);
-  if (!response.ok) throw new Error(`/api/${route} answered ${response.status}.`);
-  return response.json();
+export function callDevConsole(route, body) {
+  return requestJson(`${getServiceUrl('console')}/api/${route}`, body);
 }
 
 export async function readMailedCode(email) {

@@ -32,6 +32,7 @@ export function createColony(context) {
   }
 
   return {
+    context,
     createMember,
     createMembers,
     createModerator: () => createMember({ role: 'moderator' }),

@@ -1,16 +1,15 @@
 import { mock } from 'node:test';
-import firestore from '@google-cloud/firestore';
-
-const {
-  AggregateQuery,
-  AggregateQuerySnapshot,
+import {
+  DocumentSnapshot,
   Firestore,
   Query,
   QuerySnapshot,
   Transaction,
   WriteBatch,
-} = firestore;
+} from 'firebase-admin/firestore';
 
+// The SDK exports this class only as a type.
+const AggregateQuery = new Firestore().collection('any').count().constructor;
 const INDEX_ENTRIES_PER_READ = 1000;
 
 // DocumentReference.get goes through Firestore.getAll, and every write through a WriteBatch.
@@ -26,10 +25,8 @@ const WRITE_METHODS = ['create', 'set', 'update', 'delete'];
 function countBilledReads(result) {
   if (Array.isArray(result)) return result.length;
   if (result instanceof QuerySnapshot) return Math.max(1, result.size);
-  if (result instanceof AggregateQuerySnapshot) {
-    return Math.max(1, Math.ceil(result.data().count / INDEX_ENTRIES_PER_READ));
-  }
-  return 1;
+  if (result instanceof DocumentSnapshot) return 1;
+  return Math.max(1, Math.ceil(result.data().count / INDEX_ENTRIES_PER_READ));
 }
 
 /** Counts what Firestore would bill for all that this process does during `operation`. */

@@ -46,7 +46,6 @@ export async function startTestBackend({ smtpOptions, projectId = `demo-${random
   return {
     ...createColony(context),
     projectId,
-    context,
     clock,
     inbox,
     pushes,

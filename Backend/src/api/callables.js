@@ -14,7 +14,7 @@ import { markNotificationsRead } from '../services/notifications.js';
 import { createPulse, deletePulse } from '../services/pulses.js';
 import { toggleReaction } from '../services/reactions.js';
 import { createReply, deleteReply } from '../services/replies.js';
-import { recordCheckIn } from '../services/rollCall.js';
+import { recordCheckIn } from '../services/rollCall/checkIns.js';
 import { dismissHelpOffer, updateSettings } from '../services/settings.js';
 import { confirmSignInCode, requestSignInCode } from '../services/signIn/signIn.js';
 import {

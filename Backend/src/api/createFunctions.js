@@ -6,17 +6,23 @@ import { JOBS, runJob } from './jobs.js';
 import { servePage } from './pages/servePage.js';
 
 const LONG_RUNNING = { timeoutSeconds: 540, memory: '512MiB' };
+const CALLABLE_OPTIONS = {
+  deleteAccount: LONG_RUNNING,
+  exportAccount: LONG_RUNNING,
+  // One warm instance batches a whole crowd, where new instances would start cold.
+  rollCallCheckIn: { concurrency: 500, memory: '512MiB' },
+};
 
 /**
- * Returns every deployable function by name. `getContext` is called per request, because secrets
- * cannot be read at load time. `optionsByName` holds an entry's own deployment options.
+ * Returns every deployable function by name. `getContext` returns the instance's one context, lazily
+ * because settings cannot be read at load time.
+ * `optionsByName` holds an entry's own deployment options.
  */
 export function createFunctions({ getContext, optionsByName = {} }) {
   const functions = {};
 
   for (const name of Object.keys(CALLABLES)) {
-    const isLongRunning = name === 'deleteAccount' || name === 'exportAccount';
-    const options = { ...(isLongRunning && LONG_RUNNING), ...optionsByName[name] };
+    const options = { ...CALLABLE_OPTIONS[name], ...optionsByName[name] };
     functions[name] = onCall(options, ({ auth, data, rawRequest }) =>
       invokeCallable(getContext(), name, { auth, data, ipAddress: getClientIpAddress(rawRequest) }),
     );

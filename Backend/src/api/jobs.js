@@ -6,7 +6,7 @@ import {
 } from '../services/deletion/cleanup.js';
 import { resumeDeletions } from '../services/deletion/pendingDeletions.js';
 import { aggregateMap } from '../services/map/aggregation.js';
-import { finalizeRollCalls } from '../services/rollCall.js';
+import { finalizeRollCalls } from '../services/rollCall/totals.js';
 
 export const JOBS = {
   cleanUpData: {

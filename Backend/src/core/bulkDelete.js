@@ -1,15 +1,10 @@
+import { chunk } from 'es-toolkit';
 import pMap from 'p-map';
 import { runTransaction } from './transactions.js';
 
 const KEYS_PER_QUERY = 5000;
 const DOCUMENTS_PER_COMMIT = 200;
 const COMMIT_CONCURRENCY = 8;
-
-function splitIntoChunks(items, chunkSize) {
-  return Array.from({ length: Math.ceil(items.length / chunkSize) }, (_, index) =>
-    items.slice(index * chunkSize, (index + 1) * chunkSize),
-  );
-}
 
 function deleteInBatch(context, refs) {
   const batch = context.db.batch();
@@ -37,9 +32,9 @@ export async function deleteMatching(context, query, repair) {
     page = await query.select().limit(KEYS_PER_QUERY).get();
     const refs = page.docs.map((snapshot) => snapshot.ref);
     await pMap(
-      splitIntoChunks(refs, DOCUMENTS_PER_COMMIT),
-      (chunk) =>
-        repair ? deleteWithRepair(context, chunk, repair) : deleteInBatch(context, chunk),
+      chunk(refs, DOCUMENTS_PER_COMMIT),
+      (chunkRefs) =>
+        repair ? deleteWithRepair(context, chunkRefs, repair) : deleteInBatch(context, chunkRefs),
       { concurrency: COMMIT_CONCURRENCY },
     );
   } while (page.size === KEYS_PER_QUERY);

@@ -15,9 +15,17 @@ export function runAsUser(context, caller, operation) {
   });
 }
 
+/** Returns the error for a `user` that is missing or has no handle, or else null. */
+export function findMemberRefusal(user) {
+  return user?.handle
+    ? null
+    : new ApiError(ErrorCode.NOT_ALLOWED, 'The call needs an account with a handle.');
+}
+
 export function runAsMember(context, caller, operation) {
   return runAsUser(context, caller, (transaction, user) => {
-    if (!user.handle) throw new ApiError(ErrorCode.NOT_ALLOWED, 'The account has no handle.');
+    const refusal = findMemberRefusal(user);
+    if (refusal) throw refusal;
     return operation(transaction, user);
   });
 }

@@ -1,8 +1,8 @@
 import { PUSH_COLLAPSE_MS } from '@glowworm/domain/limits';
 import { REPLY_NOTICE } from '@glowworm/domain/notifications';
 import { SECOND_MS } from '@glowworm/domain/time';
+import { withTimeout } from 'es-toolkit';
 import * as logger from 'firebase-functions/logger';
-import pTimeout from 'p-timeout';
 import { runAsMember } from '../core/callers.js';
 import { runTransaction } from '../core/transactions.js';
 
@@ -53,7 +53,7 @@ export async function pushNotification(context, reply) {
     const endpoint = await claimPushWindow(context, reply);
     if (!endpoint || !context.pushChannel) return;
     const message = { body: REPLY_NOTICE, pulseId: reply.pulseId, replyId: reply.id };
-    await pTimeout(context.pushChannel.send(endpoint, message), { milliseconds: PUSH_TIMEOUT_MS });
+    await withTimeout(() => context.pushChannel.send(endpoint, message), PUSH_TIMEOUT_MS);
   } catch (error) {
     // The error's message may quote the endpoint.
     logger.error('Push delivery failed.', { name: error.name, code: error.code });

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { AppText } from '../components/common/AppText';
@@ -17,6 +18,7 @@ const TABS = {
 };
 const COMPOSE_SIZE = 56;
 const COMPOSE_RISE = 18;
+const PRELOAD_DELAY_MS = 1000;
 
 function Tab({ route, isSelected, hasDot, navigation, style }) {
   const { label, Icon } = TABS[route.name];
@@ -51,7 +53,22 @@ function Tab({ route, isSelected, hasDot, navigation, style }) {
   );
 }
 
+/** Renders the other tabs once the start is over, so that a first tap only has to show one. */
+function useTabPreloading(navigation) {
+  useEffect(() => {
+    const timer = setTimeout(
+      () =>
+        Object.keys(TABS)
+          .slice(1)
+          .forEach((name) => navigation.preload(name)),
+      PRELOAD_DELAY_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [navigation]);
+}
+
 export function TabBar({ state, navigation, insets }) {
+  useTabPreloading(navigation);
   const isOffline = useSelector(selectIsOffline);
   const hasOpenReports = useHasOpenReports();
   return (

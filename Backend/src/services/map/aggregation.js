@@ -3,6 +3,7 @@ import { FEELINGS } from '@glowworm/domain/feelings';
 import { MIN_TILE_MEMBER_COUNT } from '@glowworm/domain/feelingsMap';
 import { getRegionId, summarizeTiles } from '@glowworm/domain/mapRegions';
 import { getTileCenter } from '@glowworm/domain/tiles';
+import { groupBy } from 'es-toolkit';
 import { FieldPath, FieldValue } from 'firebase-admin/firestore';
 import pMap from 'p-map';
 import { runTransaction } from '../../core/transactions.js';
@@ -81,15 +82,15 @@ async function publishRegion(context, regionId, markers) {
 export async function aggregateMap(context) {
   await deleteExpiredDrops(context);
 
-  const markersByRegionId = new Map();
-  for (const marker of (await context.collections.dirtyTiles.get()).docs) {
-    const regionId = getRegionId(getTileCenter(marker.id));
-    if (!markersByRegionId.has(regionId)) markersByRegionId.set(regionId, []);
-    markersByRegionId.get(regionId).push(marker);
-  }
+  const { docs } = await context.collections.dirtyTiles.get();
+  const markersByRegionId = groupBy(docs, (marker) => getRegionId(getTileCenter(marker.id)));
   // One region's failure must not leave the others stale.
-  await pMap(markersByRegionId, ([id, markers]) => publishRegion(context, id, markers), {
-    concurrency: 1,
-    stopOnError: false,
-  });
+  await pMap(
+    Object.entries(markersByRegionId),
+    ([id, markers]) => publishRegion(context, id, markers),
+    {
+      concurrency: 1,
+      stopOnError: false,
+    },
+  );
 }

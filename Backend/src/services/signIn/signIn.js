@@ -20,7 +20,7 @@ export function findOrCreateUserId(context, addressHash) {
   });
 }
 
-export function createUserRecord(createdAt) {
+function createUserRecord(createdAt) {
   return {
     handle: null,
     birthYearVerified: true,

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
+import { useHasBeenFocused } from '../../hooks/useHasBeenFocused';
 import { useLiveQuery } from '../../hooks/useLiveData';
 import { queries } from '../../services/queries';
 import { selectUserId } from '../../store/selectors';
@@ -17,7 +18,8 @@ const PREVIEW_COUNT = 2;
 export function RecentPulses() {
   const navigation = useNavigation();
   const userId = useSelector(selectUserId);
-  const pulses = useLiveQuery(queries.getOwnPulses({ userId, limit: PREVIEW_COUNT + 1 }));
+  const query = queries.getOwnPulses({ userId, limit: PREVIEW_COUNT + 1 });
+  const pulses = useLiveQuery(query, useHasBeenFocused());
   const [optionsTarget, setOptionsTarget] = useState(null);
 
   return (

@@ -1,5 +1,6 @@
 import { useSelector } from 'react-redux';
 import { useCallable } from '../../hooks/useAction';
+import { useHasBeenFocused } from '../../hooks/useHasBeenFocused';
 import { useLiveQuery } from '../../hooks/useLiveData';
 import { DELETE_CALLABLES } from '../../hooks/usePostActions';
 import { queries } from '../../services/queries';
@@ -39,9 +40,10 @@ function RemovalNotice({ postType, post }) {
 
 export function RemovalNotices() {
   const userId = useSelector(selectUserId);
+  const isEnabled = useHasBeenFocused();
   const postsByType = {
-    pulse: useLiveQuery(queries.getRemovedPulses({ userId })),
-    reply: useLiveQuery(queries.getRemovedReplies({ userId })),
+    pulse: useLiveQuery(queries.getRemovedPulses({ userId }), isEnabled),
+    reply: useLiveQuery(queries.getRemovedReplies({ userId }), isEnabled),
   };
   return Object.entries(postsByType).flatMap(([postType, posts = []]) =>
     posts.map((post) => <RemovalNotice key={post.id} postType={postType} post={post} />),

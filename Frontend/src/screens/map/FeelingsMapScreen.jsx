@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
+import { useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
 import { TitleHeader } from '../../components/common/Headers';
 import { IconButton } from '../../components/common/IconButton';
@@ -29,7 +30,9 @@ function MapContent({ mode }) {
 
 // Unmounting behind another screen closes the listeners and unloads Google's map.
 function FocusedMapContent({ mode }) {
-  return useIsFocused() && <MapContent mode={mode} />;
+  // Deferred, so that a tab change paints before the map is built or torn down.
+  const isShown = useDeferredValue(useIsFocused(), false);
+  return isShown && <MapContent mode={mode} />;
 }
 
 export function FeelingsMapScreen() {
