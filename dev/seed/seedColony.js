@@ -76,7 +76,7 @@ async function seedDrops(context, members, cities) {
 
 export async function seedColony(context) {
   const content = JSON.parse(await readFile(new URL('content.json', import.meta.url)));
-  const [member, , ...residents] = await Promise.all(
+  const [member, , ...sampleMembers] = await Promise.all(
     [
       { email: TEST_LOGINS.member, handle: 'moth_12' },
       { email: TEST_LOGINS.moderator, handle: 'harbor_1', role: 'moderator' },
@@ -84,9 +84,9 @@ export async function seedColony(context) {
     ].map((account) => registerMember(context, account)),
   );
 
-  const authors = [{ ...member, isTestLogin: true }, ...residents];
+  const authors = [{ ...member, isTestLogin: true }, ...sampleMembers];
   const oldestFirst = content.pulses.toSorted((a, b) => b.minutesAgo - a.minutesAgo);
   for (const pulse of oldestFirst) await seedPulse(context, authors, pulse);
-  await seedDrops(context, residents, content.cities);
+  await seedDrops(context, sampleMembers, content.cities);
   await runJob(context, 'publishAggregates');
 }

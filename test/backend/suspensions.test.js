@@ -48,6 +48,12 @@ test('a week of suspension ends by itself on the seventh day', async (t) => {
   await assert.doesNotReject(member.createPulse());
 });
 
+test('a week does not shorten a permanent suspension', async (t) => {
+  const { member, moderator } = await setUpSuspension(t, 'permanent');
+  await moderator.call('setSuspension', { handle: member.handle, term: 'week' });
+  await assert.rejects(member.createPulse(), /suspended until 9999/);
+});
+
 test('a suspension can be lifted', async (t) => {
   const { backend, member, moderator } = await setUpSuspension(t, 'permanent');
   await moderator.call('setSuspension', { handle: member.handle, term: 'none' });

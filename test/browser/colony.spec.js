@@ -58,6 +58,20 @@ test('a new pulse does not move the list under a reader who has scrolled', async
   await expect(app.getText('Just arrived.')).toBeInViewport();
 });
 
+test('a busy feed stops moving and offers the rest', async ({ openApp }) => {
+  const { app } = await openFeed(openApp, 1);
+  const [lastAuthor, ...authors] = await colony.createMembers(20);
+  for (const author of authors) {
+    await author.createPulse(`From ${author.handle}.`);
+    await app.getText(`From ${author.handle}.`).waitFor();
+  }
+  await lastAuthor.createPulse('Withheld.');
+  await app.getButton('New pulses').waitFor();
+  await expect(app.getText('Withheld.')).toBeHidden();
+  await app.tapButtons('New pulses');
+  await expect(app.getText('Withheld.')).toBeVisible();
+});
+
 test('one changed pulse re-renders one card', async ({ openApp }) => {
   const { app, reader, pulseIds } = await openFeed(openApp, 4);
   await app.context.addInitScript(installRenderCounter);

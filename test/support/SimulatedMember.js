@@ -44,8 +44,8 @@ function incrementCount(counts, key) {
 }
 
 export class SimulatedMember {
-  constructor(world, random, isModerator) {
-    Object.assign(this, { world, random, isModerator, email: `${randomUUID()}@example.com` });
+  constructor(sharedState, random, isModerator) {
+    Object.assign(this, { sharedState, random, isModerator, email: `${randomUUID()}@example.com` });
     const weights = isModerator ? MODERATOR_ACTION_WEIGHTS : MEMBER_ACTION_WEIGHTS;
     this.actionNames = Object.entries(weights).flatMap(([name, weight]) =>
       Array(weight).fill(name),
@@ -57,7 +57,7 @@ export class SimulatedMember {
   }
 
   pickPostId(postType, authorId) {
-    const posts = this.world.posts.filter(
+    const posts = this.sharedState.posts.filter(
       (post) => post.postType === postType && (!authorId || post.authorId === authorId),
     );
     return this.pickItem(posts.slice(-RECENT_POST_COUNT))?.id ?? randomUUID();
@@ -69,7 +69,7 @@ export class SimulatedMember {
   }
 
   async pickQueuedTarget() {
-    const queue = await this.world.backend.readCollection('moderationQueue');
+    const queue = await this.sharedState.backend.readCollection('moderationQueue');
     const { targetType, targetId } = this.pickItem(queue) ?? this.pickTarget();
     return { targetType, targetId };
   }
@@ -87,7 +87,7 @@ export class SimulatedMember {
       report: () => ({ ...this.pickTarget(), reason: pick(REPORT_REASONS) }),
       dropFeeling: () => ({ tileId: pick(TILE_IDS), feeling: pick(FEELINGS) }),
       updateSettings: () => ({ timezone: pick(TIMEZONES), notifyReplies: pick([true, false]) }),
-      setBlock: () => ({ handle: pick(this.world.handles), blocked: pick([true, false]) }),
+      setBlock: () => ({ handle: pick(this.sharedState.handles), blocked: pick([true, false]) }),
       deletePulse: () => ({ id: this.pickPostId('pulse', this.client.id) }),
       deleteReply: () => ({ id: this.pickPostId('reply', this.client.id) }),
       markNotificationsRead: () => ({ ids: [this.pickPostId('reply')] }),
@@ -96,7 +96,7 @@ export class SimulatedMember {
         action: pick(['remove', 'dismiss']),
       }),
       setSuspension: () => ({
-        handle: pick(this.world.handles),
+        handle: pick(this.sharedState.handles),
         term: pick(['week', 'permanent', 'none', 'none', 'none']),
       }),
       deleteAccount: () => ({ handle: this.handle }),
@@ -105,7 +105,7 @@ export class SimulatedMember {
   }
 
   async signUp() {
-    const { backend, handles, acceptedCounts } = this.world;
+    const { backend, handles, acceptedCounts } = this.sharedState;
     this.client = createClient(
       backend.context,
       await signInByMail(backend, this.email, this.pickIpAddress()),
@@ -126,19 +126,19 @@ export class SimulatedMember {
   }
 
   recordPost(postType, counterName, id) {
-    const { posts, dailySendCounts, backend } = this.world;
+    const { posts, dailySendCounts, backend } = this.sharedState;
     posts.push({ postType, id, authorId: this.client.id });
     const localDay = getLocalDay(backend.clock.now(), this.timezone);
     incrementCount(dailySendCounts, `${counterName} by ${this.client.id} on ${localDay}`);
   }
 
   async recordAcceptedCall(name, input) {
-    incrementCount(this.world.acceptedCounts, name);
+    incrementCount(this.sharedState.acceptedCounts, name);
     if (name === 'createPulse') this.recordPost('pulse', 'pulses', input.id);
     if (name === 'createReply') this.recordPost('reply', 'replies', input.id);
     if (name === 'updateSettings') this.timezone = input.timezone;
     if (name === 'deleteAccount') {
-      this.world.deletedIdentifiers.push(this.client.id, this.handle);
+      this.sharedState.deletedIdentifiers.push(this.client.id, this.handle);
       await this.signUp();
     }
   }

@@ -10,8 +10,8 @@ export async function dumpDatabase(parent) {
   return documents;
 }
 
-/** Returns the paths of the documents and Auth users that contain any of `needles`. */
-export async function findMentions({ db, auth }, needles) {
+/** Returns the paths of the documents and Auth users that contain any of `searchTerms`. */
+export async function findMentions({ db, auth }, searchTerms) {
   const { users } = await auth.listUsers();
   const records = [
     ...Object.entries(await dumpDatabase(db)),
@@ -20,7 +20,7 @@ export async function findMentions({ db, auth }, needles) {
   return records
     .filter((record) => {
       const json = JSON.stringify(record).toLowerCase();
-      return needles.some((needle) => json.includes(needle.toLowerCase()));
+      return searchTerms.some((term) => json.includes(term.toLowerCase()));
     })
     .map(([path]) => path);
 }

@@ -17,7 +17,7 @@ const ACTIONS_PER_MEMBER_PER_ROUND = 8;
  * Returns the number of accepted calls by callable name.
  */
 export async function runSimulation(backend, { seed, actionCount, onRound }) {
-  const world = {
+  const sharedState = {
     backend,
     posts: [],
     handles: [],
@@ -27,7 +27,7 @@ export async function runSimulation(backend, { seed, actionCount, onRound }) {
   };
   const members = await runConcurrently(MEMBER_COUNT, async (index) => {
     const member = new SimulatedMember(
-      world,
+      sharedState,
       createRandom(`${seed}:${index}`),
       index < MODERATOR_COUNT,
     );
@@ -48,9 +48,9 @@ export async function runSimulation(backend, { seed, actionCount, onRound }) {
     onRound?.(round + 1, roundCount);
   }
 
-  for (const [key, count] of Object.entries(world.dailySendCounts)) {
+  for (const [key, count] of Object.entries(sharedState.dailySendCounts)) {
     assert.ok(count <= DAILY_LIMITS[key.split(' ')[0]], `${count} accepted for ${key}`);
   }
-  assert.deepEqual(await findMentions(backend.context, world.deletedIdentifiers), []);
-  return world.acceptedCounts;
+  assert.deepEqual(await findMentions(backend.context, sharedState.deletedIdentifiers), []);
+  return sharedState.acceptedCounts;
 }

@@ -5,13 +5,13 @@ import { getLocalDay } from '@glowworm/domain/time';
 import { FieldValue } from 'firebase-admin/firestore';
 import { ApiError } from '../core/errors.js';
 
-/** Locks today's counter. `consume()` spends one slot in `transaction` and returns what remains. */
+/** Locks today's counter. `consumeSlot()` spends one slot in `transaction` and returns what remains. */
 export async function getDailyQuota(context, transaction, user, counterName) {
   const localDay = getLocalDay(context.clock.now(), user.timezone);
   const countsRef = context.collections.dailyCounts.doc(getMemberDayId(user.id, localDay));
   const remaining = countRemaining((await transaction.get(countsRef)).data(), counterName);
 
-  function consume() {
+  function consumeSlot() {
     if (remaining === 0) {
       const message = `The limit is ${DAILY_LIMITS[counterName]} ${counterName} per day.`;
       throw new ApiError(ErrorCode.LIMIT_REACHED, message, { remaining });
@@ -24,5 +24,5 @@ export async function getDailyQuota(context, transaction, user, counterName) {
     return remaining - 1;
   }
 
-  return { remaining, consume };
+  return { remaining, consumeSlot };
 }

@@ -51,7 +51,7 @@ export function createPost(context, caller, { postType, id, text }, prepare) {
     };
     const post = { ...commonFields, ...(await prepare(transaction, commonFields)) };
     transaction.create(existing.ref, post);
-    return { post, remaining: quota.consume() };
+    return { post, remaining: quota.consumeSlot() };
   });
 }
 

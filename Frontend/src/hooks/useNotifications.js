@@ -16,8 +16,8 @@ export function useNotifications() {
   const { callFunction } = useServices();
   const list = useLiveList(queries.getNotifications({ userId: useSelector(selectUserId) }));
 
-  const markRead = useAction(async (notifications) => {
-    const ids = notifications.filter(({ read }) => !read).map(({ id }) => id);
+  const markRead = useAction(async () => {
+    const ids = list.items.filter(({ read }) => !read).map(({ id }) => id);
     while (ids.length > 0) {
       await callFunction('markNotificationsRead', {
         ids: ids.splice(0, MAX_NOTIFICATIONS_PER_CALL),

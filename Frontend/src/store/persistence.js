@@ -9,9 +9,14 @@ const SAVE_FAILED_MESSAGE = 'We could not save to this phone. Its storage may be
 
 /** Just what Colony needs to draw itself without a connection. */
 function selectSavedCache(state) {
-  const isSaved = ([key]) =>
-    key === selectProfilePath(state) || key === BLOCKS_KEY || key.startsWith('dailyCounts/');
-  const savedCache = Object.fromEntries(Object.entries(state.cache).filter(isSaved));
+  const latestCountsKey = Object.keys(state.cache)
+    .filter((key) => key.startsWith('dailyCounts/'))
+    .sort()
+    .at(-1);
+  const savedKeys = [selectProfilePath(state), BLOCKS_KEY, latestCountsKey].filter(
+    (key) => key in state.cache,
+  );
+  const savedCache = Object.fromEntries(savedKeys.map((key) => [key, state.cache[key]]));
 
   // Only the first page is always live, so only there is a hidden pulse sure to be taken out.
   const feed = state.cache[FEED_KEY];

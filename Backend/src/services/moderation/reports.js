@@ -67,7 +67,7 @@ export function fileReport(context, caller, { targetType, targetId, reason }) {
     const parentPulse = await getParentPulse(context, targetType, post);
     if (user.role !== 'moderator') {
       const quota = await getDailyQuota(context, transaction, user, 'reports');
-      quota.consume();
+      quota.consumeSlot();
     }
 
     const report = {

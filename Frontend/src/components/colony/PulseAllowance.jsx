@@ -13,7 +13,7 @@ export function PulseAllowance() {
       </AppText>
       <Row gap="xs">
         {Array.from({ length: DAILY_LIMITS.pulses }, (_, index) => (
-          <Dot key={index} isLit={index < remaining} />
+          <Dot key={index} isActive={index < remaining} />
         ))}
       </Row>
     </Row>

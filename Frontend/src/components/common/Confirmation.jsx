@@ -14,7 +14,7 @@ export function Confirmation({
   onConfirm,
   onClose,
 }) {
-  function confirm() {
+  function handleConfirm() {
     onClose();
     onConfirm();
   }
@@ -27,7 +27,7 @@ export function Confirmation({
           label={confirmLabel}
           variant={variant}
           needsConnection={needsConnection}
-          onPress={confirm}
+          onPress={handleConfirm}
         />
         <Button label={cancelLabel} variant="quiet" onPress={onClose} />
       </Column>

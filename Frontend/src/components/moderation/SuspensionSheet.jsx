@@ -11,7 +11,7 @@ export function SuspensionSheet({ queueItem: { targetType, authorHandle }, onDec
   const [shouldRemove, setShouldRemove] = useState(true);
   const [isConfirmingPermanent, setIsConfirmingPermanent] = useState(false);
 
-  function suspend(term) {
+  function suspendAuthor(term) {
     onClose();
     onDecide({ term, action: shouldRemove ? 'remove' : null });
   }
@@ -22,7 +22,7 @@ export function SuspensionSheet({ queueItem: { targetType, authorHandle }, onDec
         <Confirmation
           message="It will not end unless a moderator lifts it."
           confirmLabel="Suspend permanently"
-          onConfirm={() => suspend('permanent')}
+          onConfirm={() => suspendAuthor('permanent')}
           onClose={onClose}
         />
       </Sheet>
@@ -45,7 +45,7 @@ export function SuspensionSheet({ queueItem: { targetType, authorHandle }, onDec
           label="7 days"
           variant="secondary"
           needsConnection
-          onPress={() => suspend('week')}
+          onPress={() => suspendAuthor('week')}
         />
         <Button label="Permanent" variant="danger" onPress={() => setIsConfirmingPermanent(true)} />
       </Column>

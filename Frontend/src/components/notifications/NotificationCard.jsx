@@ -1,4 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { useCallable } from '../../hooks/useAction';
+import { selectIsOffline } from '../../store/selectors';
 import { formatTimeAgo } from '../../utils/format';
 import { colors, spacing } from '../../utils/tokens';
 import { AppText } from '../common/AppText';
@@ -7,11 +11,20 @@ import { Dot } from '../common/Dot';
 import { Touchable } from '../common/Touchable';
 import { Byline } from '../posts/Byline';
 
-export function NotificationCard({ notification, onOpen }) {
-  const { replyAuthorHandle, replyText, read, createdAt } = notification;
+export function NotificationCard({ notification }) {
+  const { id, pulseId, replyId, replyAuthorHandle, replyText, read, createdAt } = notification;
+  const navigation = useNavigation();
+  const isOffline = useSelector(selectIsOffline);
+  const markRead = useCallable('markNotificationsRead');
+
+  function openReply() {
+    if (!read && !isOffline) markRead.run({ ids: [id] });
+    navigation.navigate('PulseDetail', { pulseId, replyId });
+  }
+
   return (
     <Card role="article" edgeColor={read ? null : colors.glow} isPadded={false}>
-      <Touchable style={styles.body} onPress={() => onOpen(notification)}>
+      <Touchable style={styles.body} onPress={openReply}>
         <Byline
           handle={replyAuthorHandle}
           createdAt={createdAt}

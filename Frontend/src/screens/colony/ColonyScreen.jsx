@@ -22,10 +22,11 @@ export function ColonyScreen({ navigation, route }) {
   const [optionsTarget, setOptionsTarget] = useState(null);
   useScrollToTop(listRef);
 
-  const scrollToNewest = useCallback(
-    () => listRef.current.scrollToOffset({ offset: 0, animated: false }),
-    [],
-  );
+  const { unpinTopItem } = feed;
+  const scrollToNewest = useCallback(() => {
+    listRef.current.scrollToOffset({ offset: 0, animated: false });
+    unpinTopItem();
+  }, [unpinTopItem]);
   const sentPulseId = route.params?.sentPulseId;
   useEffect(() => {
     if (sentPulseId) scrollToNewest();

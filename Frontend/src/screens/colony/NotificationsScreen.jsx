@@ -9,22 +9,16 @@ import { NotificationCard } from '../../components/notifications/NotificationCar
 import { useNotifications } from '../../hooks/useNotifications';
 import { selectIsOffline } from '../../store/selectors';
 
-export function NotificationsScreen({ navigation }) {
+export function NotificationsScreen() {
   const { list, markRead } = useNotifications();
   const isOffline = useSelector(selectIsOffline);
-
-  function openNotification(notification) {
-    const { pulseId, replyId } = notification;
-    if (!isOffline) markRead.run([notification]);
-    navigation.navigate('PulseDetail', { pulseId, replyId });
-  }
 
   const markAllButton = list.items.some(({ read }) => !read) && (
     <IconButton
       label="Mark these as read"
       Icon={CheckCheckIcon}
       disabled={isOffline || markRead.isPending}
-      onPress={() => markRead.run(list.items)}
+      onPress={markRead.run}
     />
   );
 
@@ -32,9 +26,7 @@ export function NotificationsScreen({ navigation }) {
     <Screen header={<StackHeader title="Notifications" action={markAllButton} />}>
       <LiveList
         list={list}
-        renderItem={({ item }) => (
-          <NotificationCard notification={item} onOpen={openNotification} />
-        )}
+        renderItem={({ item }) => <NotificationCard notification={item} />}
         emptyState={
           <EmptyState
             title="No replies yet"

@@ -24,7 +24,7 @@ export function MeScreen({ navigation }) {
   const handle = useSelector(selectHandle);
   const isModerator = useSelector(selectIsModerator);
   const hasOpenReports = useHasOpenReports();
-  const linkTo = (screenName) => () => navigation.navigate(screenName);
+  const createNavigationHandler = (screenName) => () => navigation.navigate(screenName);
 
   return (
     <ScrollScreen
@@ -40,12 +40,12 @@ export function MeScreen({ navigation }) {
               label="Moderation queue"
               detail={hasOpenReports ? 'Reports are waiting' : null}
               Icon={ShieldIcon}
-              onPress={linkTo('ModerationQueue')}
+              onPress={createNavigationHandler('ModerationQueue')}
             />
             <MenuRow
               label="Suspended handles"
               Icon={UserXIcon}
-              onPress={linkTo('SuspendedHandles')}
+              onPress={createNavigationHandler('SuspendedHandles')}
             />
           </MenuGroup>
         </Column>
@@ -56,12 +56,28 @@ export function MeScreen({ navigation }) {
         <AppText variant="label">Settings</AppText>
         <MenuGroup>
           <NotificationSwitch />
-          <MenuRow label="Blocked handles" Icon={BanIcon} onPress={linkTo('BlockedHandles')} />
-          <MenuRow label="Everything we hold" Icon={EyeIcon} onPress={linkTo('AccountData')} />
+          <MenuRow
+            label="Blocked handles"
+            Icon={BanIcon}
+            onPress={createNavigationHandler('BlockedHandles')}
+          />
+          <MenuRow
+            label="Everything we hold"
+            Icon={EyeIcon}
+            onPress={createNavigationHandler('AccountData')}
+          />
         </MenuGroup>
         <MenuGroup>
-          <MenuRow label="Need help now?" Icon={LifeBuoyIcon} onPress={linkTo('Help')} />
-          <MenuRow label="Rules and privacy" Icon={BookOpenIcon} onPress={linkTo('Policies')} />
+          <MenuRow
+            label="Need help now?"
+            Icon={LifeBuoyIcon}
+            onPress={createNavigationHandler('Help')}
+          />
+          <MenuRow
+            label="Rules and privacy"
+            Icon={BookOpenIcon}
+            onPress={createNavigationHandler('Policies')}
+          />
         </MenuGroup>
         <AccountActions />
       </Column>
