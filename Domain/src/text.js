@@ -17,7 +17,7 @@ function normalizeText(rawText) {
     .replace(LINE_BREAKS, '\n')
     .replace(DISALLOWED_CHARACTERS, '')
     .split('\n')
-    .map((line) => (BLANK_LINE.test(line) ? '' : line))
+    .map((line) => (BLANK_LINE.test(line) ? '' : line.trimEnd()))
     .join('\n')
     .replace(/\n{3,}/g, '\n\n')
     .trim()

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { randomUUID } from 'node:crypto';
 import { CALLABLES, invokeCallable } from '@glowworm/backend/src/api/callables.js';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { LONDON_TILE_ID } from '../support/colony.js';
 import { dumpDatabase } from '../support/databaseScan.js';
 import { assertRefused, createBackend } from '../support/testBackend.js';

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { isAdult, isPlausibleBirthDate } from '@glowworm/domain/age';
 import { isReservedHandle, parseHandle, suggestHandle } from '@glowworm/domain/handles';
 import { parseCode, parseEmail } from '@glowworm/domain/signIn';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { loadCases, testEach } from '../support/cases.js';
 import { assertProperty, createRandom } from '../support/random.js';
 

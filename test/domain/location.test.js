@@ -7,7 +7,7 @@ import {
   toRadians,
 } from '@glowworm/domain/geo';
 import { getTileBounds, getTileCenter, getTileId, isValidTileId } from '@glowworm/domain/tiles';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { loadCases, testEach } from '../support/cases.js';
 import { assertProperty, createRandom } from '../support/random.js';
 

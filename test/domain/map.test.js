@@ -4,7 +4,7 @@ import { getDominantFeeling } from '@glowworm/domain/feelings';
 import { getCountOpacity } from '@glowworm/domain/feelingsMap';
 import { getRegionId, listCells, listTiles, summarizeTiles } from '@glowworm/domain/mapRegions';
 import { createMapShapes, getViewportRegionIds } from '@glowworm/domain/mapShapes';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { assertProperty } from '../support/random.js';
 
 function createMapData(tileIds) {

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { parseText } from '@glowworm/domain/text';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { loadCases } from '../support/cases.js';
 import { assertProperty } from '../support/random.js';
 
@@ -23,6 +23,10 @@ for (const { case: name, text, repeat = 1, accepted, storedAs } of loadCases('te
     if (accepted) assert.equal(result.text, storedAs ?? rawText);
   });
 }
+
+test('spaces at the end of a line are not counted or stored', () => {
+  assert.equal(parseText('one  \ntwo').text, 'one\ntwo');
+});
 
 test('one grapheme of more than 16 KiB is too large', () => {
   assert.equal(parseText(`a${'\u0301'.repeat(9000)}`).error, 'tooLarge');

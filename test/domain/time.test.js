@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { isNightTime } from '@glowworm/domain/feelingsMap';
 import { getRollCall } from '@glowworm/domain/rollCall';
 import { getLocalDay, HOUR_MS } from '@glowworm/domain/time';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { loadCases, testEach } from '../support/cases.js';
 import { assertProperty } from '../support/random.js';
 

@@ -6,7 +6,7 @@ import {
   getPageCursors,
   mergePage,
 } from '@glowworm/frontend/src/utils/paging.js';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { assertProperty } from '../support/random.js';
 
 const QUERY = { sortFields: ['createdAt'], direction: 'desc', limit: PAGE_SIZE };

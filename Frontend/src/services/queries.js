@@ -42,26 +42,8 @@ export const queries = {
     filters: [['userId', '==', userId]],
     ...NEWEST_FIRST,
   }),
-  getUnreadNotifications: ({ userId }) => ({
-    key: 'unreadNotifications',
-    collection: 'notifications',
-    filters: [
-      ['userId', '==', userId],
-      ['read', '==', false],
-    ],
-    ...NEWEST_FIRST,
-    limit: 1,
-  }),
-  getPushedNotifications: ({ userId }) => ({
-    key: 'pushedNotifications',
-    collection: 'notifications',
-    filters: [
-      ['userId', '==', userId],
-      ['pushed', '==', true],
-    ],
-    ...NEWEST_FIRST,
-    limit: 1,
-  }),
+  getUnreadNotifications: ({ userId }) => getLatestNotificationByFlag(userId, 'read', false),
+  getPushedNotifications: ({ userId }) => getLatestNotificationByFlag(userId, 'pushed', true),
   getBlocks: ({ userId }) => ({
     key: BLOCKS_KEY,
     collection: 'blocks',
@@ -106,5 +88,18 @@ function getOwnPostsByStatus(collection, userId, status) {
     ],
     ...NEWEST_FIRST,
     limit: PAGE_SIZE,
+  };
+}
+
+function getLatestNotificationByFlag(userId, flagName, flagValue) {
+  return {
+    key: `notifications:${flagName}`,
+    collection: 'notifications',
+    filters: [
+      ['userId', '==', userId],
+      [flagName, '==', flagValue],
+    ],
+    ...NEWEST_FIRST,
+    limit: 1,
   };
 }
