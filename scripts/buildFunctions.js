@@ -1,4 +1,4 @@
-// Firebase deploys one folder, so the backend is bundled with the domain rules into a package.
+// Firebase deploys one directory, so the backend is bundled with the domain rules into a package.
 import { existsSync } from 'node:fs';
 import { copyFile, readFile, rm, writeFile } from 'node:fs/promises';
 import { build } from 'esbuild';

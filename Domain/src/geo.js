@@ -1,4 +1,4 @@
-export const MAX_JITTER_METERS = 500;
+const MAX_JITTER_METERS = 500;
 const EARTH_RADIUS_METERS = 6_371_000;
 
 export const toRadians = (degrees) => (degrees * Math.PI) / 180;

@@ -48,7 +48,7 @@ test('a refused check-in does not affect one that arrives with it', async (t) =>
   });
 });
 
-test('the total is exact once a crowd has been answered, without the job', async (t) => {
+test('the total is exact once 100 concurrent check-ins have returned, without the job', async (t) => {
   const { members, readTotal } = await setUpOpenRollCall(t, 100);
   await Promise.all(members.map(checkIn));
   assert.equal(await readTotal(), 100);
@@ -61,7 +61,7 @@ test('zones with the same offset share a total', async (t) => {
   assert.equal(await readTotal(), 2);
 });
 
-test('the job publishes a total whose publisher died', async (t) => {
+test('the job publishes a total whose publisher failed', async (t) => {
   const { backend, members, readTotal } = await setUpOpenRollCall(t, 2);
   await Promise.all(members.map(checkIn));
   await backend.context.db.doc('rollCallTotals/2027-01-07_0').delete();

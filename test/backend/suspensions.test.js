@@ -61,6 +61,15 @@ test('a suspension can be lifted', async (t) => {
   assert.equal(await backend.countDocuments('suspensions'), 0);
 });
 
+test('a suspended moderator cannot suspend anyone', async (t) => {
+  const [first, second] = await (await createBackend(t)).createMembers(2, { role: 'moderator' });
+  await first.call('setSuspension', { handle: second.handle, term: 'week' });
+  await assertRefused(
+    second.call('setSuspension', { handle: first.handle, term: 'week' }),
+    'NOT_ALLOWED',
+  );
+});
+
 test('a moderator cannot lift their own suspension', async (t) => {
   const moderator = await (await createBackend(t)).createModerator();
   await assertRefused(

@@ -128,3 +128,14 @@ test('listeners that the server denies for a while resume, and the draft stays',
   await app.tapButtons('New pulse');
   await expect(app.getField('Your pulse')).toHaveValue('Still here.');
 });
+
+test('a bare 403 is not taken for a deleted account', async ({ openApp }) => {
+  const { app } = await openColony(openApp);
+  await app.page.route('**/updateSettings', (route) =>
+    route.fulfill({ status: 403, body: 'Forbidden' }),
+  );
+  await Promise.all([app.waitForCall('updateSettings'), app.openTab('Roll Call')]);
+  await app.draftPulse('Still signed in.');
+  await app.tapButtons('Send');
+  await expect.poll(() => colony.countDocuments('pulses')).toBe(2);
+});

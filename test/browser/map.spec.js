@@ -50,6 +50,19 @@ test('a position that never comes gets a message after 10 seconds', async ({ ope
   await expect(app.getHeading('We could not find your tile')).toBeVisible();
 });
 
+test('closing the sheet before a position comes sends nothing', async ({ openApp }) => {
+  const app = await openMap(openApp);
+  await app.page.evaluate(() => {
+    navigator.geolocation.getCurrentPosition = (onPosition) => {
+      window.deliverPosition = () => onPosition({ coords: { latitude: 1, longitude: 1 } });
+    };
+  });
+  await app.tapButtons('Drop a feeling', 'calm', 'Close');
+  await app.page.evaluate(() => window.deliverPosition());
+  await expect(app.getButton('Drop a feeling')).toBeEnabled();
+  expect(await colony.countDocuments('feelingDrops')).toBe(3);
+});
+
 test('the list gives a rounded position, then a distance once there is a last tile', async ({
   openApp,
 }) => {

@@ -113,7 +113,7 @@ test('the queue lists self-harm first, then the oldest', async ({ openApp }) => 
   await expect(app.page.getByRole('article')).toContainText(['Urgent.', TEXT, 'Newer.']);
 });
 
-test('the second of two moderators is told', async ({ openApp }) => {
+test('the second of two moderators is told, and changes nothing', async ({ openApp }) => {
   const { pulseId } = await createReportedThread();
   const otherModerator = await colony.createModerator();
   const app = await openQueue(openApp);
@@ -125,8 +125,9 @@ test('the second of two moderators is told', async ({ openApp }) => {
     });
     await route.continue();
   });
-  await app.tapButtons('Remove');
+  await app.tapButtons('Suspend handle', '7 days');
   await expect(app.getAlert('Another moderator decided first')).toBeVisible();
+  expect(await colony.countDocuments('suspensions')).toBe(0);
 });
 
 test('a granted or revoked role shows at once', async ({ openApp }) => {

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import MapView, { Polygon } from 'react-native-maps';
-import { advanceTime, launchSignedIn, pressControl } from './phoneApp';
+import { advanceTime, launchSignedIn, openTab } from './phoneApp';
 
 const FALLBACK_MESSAGE = 'The map could not load, so here is the list.';
 
@@ -8,12 +8,17 @@ const queryMap = () => screen.UNSAFE_queryByType(MapView);
 
 async function openMap(options) {
   await launchSignedIn(options);
-  await pressControl('Map', 'tab');
+  await openTab('Map');
 }
 
 function emitNativeMapEvent(name, nativeEvent = {}) {
   const nativeMap = queryMap().find((node) => typeof node.type === 'string');
   fireEvent(nativeMap, name, { nativeEvent });
+}
+
+function zoomMap(span) {
+  const region = { latitude: 50, longitude: 0, latitudeDelta: span, longitudeDelta: span };
+  emitNativeMapEvent('regionChangeComplete', { region });
 }
 
 async function openLoadedMap(options) {
@@ -45,9 +50,16 @@ test('tapping a tile shows its counts', async () => {
 
 test('zooming out replaces the tile with a summary', async () => {
   await openLoadedMap();
-  const region = { latitude: 50, longitude: 0, latitudeDelta: 60, longitudeDelta: 60 };
-  emitNativeMapEvent('regionChangeComplete', { region });
+  zoomMap(60);
   expect(screen.UNSAFE_getByType(Polygon).props.coordinates).toHaveLength(24);
+});
+
+test('a resized summary is a new polygon, which the native maps require', async () => {
+  await openLoadedMap();
+  zoomMap(60);
+  const { instance } = screen.UNSAFE_getByType(Polygon);
+  zoomMap(20);
+  expect(screen.UNSAFE_getByType(Polygon).instance === instance).toBe(false);
 });
 
 test('the dark style becomes an empty one at 06:00', async () => {
@@ -59,7 +71,7 @@ test('the dark style becomes an empty one at 06:00', async () => {
 
 test('leaving the tab unloads the map', async () => {
   await openLoadedMap();
-  await pressControl('Colony', 'tab');
+  await openTab('Colony');
   expect(queryMap()).toBeNull();
 });
 

@@ -3,6 +3,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { getAuth, signInWithCustomToken, signOut } from 'firebase/auth';
 import { getApps } from 'firebase/app';
 import { registerRootComponent } from 'expo';
+import { Platform } from 'react-native';
 import '@glowworm/frontend/index';
 import { NOW, server } from './fakeServer';
 
@@ -46,6 +47,10 @@ export async function launchSignedIn(options) {
 export async function pressControl(name, role = 'button') {
   fireEvent.press(screen.getAllByRole(role, { name }).at(-1));
   await advanceTime();
+}
+
+export function openTab(name) {
+  return pressControl(name, Platform.OS === 'ios' ? 'button' : 'tab');
 }
 
 export function typeText(label, text) {

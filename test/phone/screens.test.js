@@ -9,7 +9,14 @@ import {
   RefreshControl,
 } from 'react-native';
 import { server } from './fakeServer';
-import { advanceTime, launchApp, launchSignedIn, pressControl, typeText } from './phoneApp';
+import {
+  advanceTime,
+  launchApp,
+  launchSignedIn,
+  openTab,
+  pressControl,
+  typeText,
+} from './phoneApp';
 
 async function openDatePicker() {
   const openOnAndroid = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation();
@@ -69,7 +76,7 @@ test.each([
   ['Me', ['Suspended handles'], 'Until 14 January 2027'],
 ])('%s, then %p, shows %p', async (tabName, buttonNames, expectedText) => {
   await launchSignedIn();
-  await pressControl(tabName, 'tab');
+  await openTab(tabName);
   for (const name of buttonNames) await pressControl(name);
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
@@ -79,7 +86,7 @@ test.each([
   ['21:02:00', 'were here tonight'],
 ])('Roll Call at %s shows %p', async (time, expectedText) => {
   await launchSignedIn({ now: Date.parse(`2027-01-07T${time}Z`) });
-  await pressControl('Roll Call', 'tab');
+  await openTab('Roll Call');
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
@@ -135,7 +142,7 @@ test('a help line opens the dialler', async () => {
 
 test('the export opens the share sheet with a JSON file', async () => {
   await launchSignedIn();
-  await pressControl('Me', 'tab');
+  await openTab('Me');
   await pressControl('Everything we hold');
   await pressControl('Save or share as JSON');
   expect(shareAsync).toHaveBeenCalledWith(

@@ -9,7 +9,7 @@ const LONG_RUNNING = { timeoutSeconds: 540, memory: '512MiB' };
 const CALLABLE_OPTIONS = {
   deleteAccount: LONG_RUNNING,
   exportAccount: LONG_RUNNING,
-  // One warm instance batches a whole crowd, where new instances would start cold.
+  // One warm instance batches the concurrent requests, where new instances would start cold.
   rollCallCheckIn: { concurrency: 500, memory: '512MiB' },
 };
 

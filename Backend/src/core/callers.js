@@ -35,6 +35,9 @@ export function runAsModerator(context, caller, operation) {
     if (user.role !== 'moderator') {
       throw new ApiError(ErrorCode.NOT_ALLOWED, 'The call needs role "moderator".');
     }
+    if (isSuspended(user.suspendedUntil?.toMillis(), context.clock.now())) {
+      throw new ApiError(ErrorCode.NOT_ALLOWED, 'A suspended moderator cannot moderate.');
+    }
     return operation(transaction, user);
   });
 }

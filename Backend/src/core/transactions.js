@@ -5,7 +5,7 @@ const MAX_CONTENTION_ATTEMPTS = 15;
 const MAX_NOT_FOUND_ATTEMPTS = 5;
 
 /**
- * Services read a pulse without locking it, or a crowd reacting to it would deadlock. If it is
+ * Services read a pulse without locking it, or concurrent reactions would deadlock. If it is
  * deleted before the commit, the update fails with NOT_FOUND, and a retry sees that it is gone.
  */
 export async function runTransaction(context, operation) {

@@ -27,7 +27,7 @@ export function useComposer({ pulseId, onSent }) {
 
   const text = draft?.text ?? '';
   const parsed = useMemo(() => parseText(text), [text]);
-  // Resending the same words reuses the id, so a lost response cannot double the post.
+  // Resending the same text reuses the id, so a lost response cannot double the post.
   const isResend = draft?.attempt?.text === parsed.text;
 
   const sendAction = useAction(async () => {

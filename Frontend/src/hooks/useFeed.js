@@ -27,7 +27,7 @@ export function useFeed() {
   const isEnabled = isUnblocked !== null;
   const list = useLiveList(query, { pinnedItem, filterItem, isEnabled, isRetained: true });
 
-  const [topItem] = list.items;
+  const topItem = list.unfilteredTopItem;
   if (topItem?.id !== arrivals.topId) {
     const count = (arrivals.count + 1) % MAX_LIVE_ARRIVAL_COUNT;
     setArrivals({ topId: topItem?.id, count });

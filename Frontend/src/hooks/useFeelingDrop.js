@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useServices } from '../context/ServicesContext';
 import { findCurrentTileId, requestLocationPermission } from '../services/location';
 import { useAction } from './useAction';
@@ -9,6 +9,7 @@ export function useFeelingDrop() {
   const { callFunction } = useServices();
   const { isSuspended } = useWriteAccess();
   const [step, setStep] = useState(null);
+  const isCancelledRef = useRef(false);
 
   const start = useAction(
     async () => {
@@ -19,7 +20,9 @@ export function useFeelingDrop() {
   );
 
   const submit = useAction(async (feeling) => {
+    isCancelledRef.current = false;
     const tileId = await findCurrentTileId();
+    if (isCancelledRef.current) return;
     if (!tileId) {
       setStep('noPosition');
       return;
@@ -34,5 +37,10 @@ export function useFeelingDrop() {
     }
   });
 
-  return { step, start, submit, close: () => setStep(null) };
+  function closeSheet() {
+    isCancelledRef.current = true;
+    setStep(null);
+  }
+
+  return { step, start, submit, closeSheet };
 }

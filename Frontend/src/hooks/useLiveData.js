@@ -15,7 +15,7 @@ export function useLiveDocument(path, isEnabled) {
   return useLiveQuery({ key: path, path }, isEnabled);
 }
 
-/** Keeps a later visit from showing words that have since been hidden. */
+/** Keeps a later visit from showing text that has since been hidden. */
 export function useEvictionOnUnmount(key) {
   const dispatch = useDispatch();
   useEffect(() => () => void dispatch(entryEvicted(key)), [dispatch, key]);

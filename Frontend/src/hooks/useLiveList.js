@@ -47,6 +47,7 @@ export function useLiveList(query, options = {}) {
 
   return {
     items: shownItems,
+    unfilteredTopItem: items[0],
     isComplete: Boolean(list?.isComplete),
     isRefreshing: Boolean(list?.isRefreshing),
     hasWithheldItems: withheldCount > 0,

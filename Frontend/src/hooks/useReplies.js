@@ -16,11 +16,9 @@ export function useReplies(pulseId, focusedReplyId) {
   const fullList = useLiveList(fullQuery, { filterItem });
 
   const isBeyondLoadedPages = useSelector((state) => {
-    const { items = [], isComplete } = state.cache[fullQuery.key] ?? {};
-    const hasMorePages = items.length >= PAGE_SIZE && !isComplete;
-    return (
-      Boolean(focusedReplyId) && hasMorePages && !items.some(({ id }) => id === focusedReplyId)
-    );
+    const items = state.cache[fullQuery.key]?.items ?? [];
+    const hasFullPage = items.length >= PAGE_SIZE;
+    return Boolean(focusedReplyId) && hasFullPage && !items.some(({ id }) => id === focusedReplyId);
   });
   const focusedReply = useLiveDocument(`replies/${focusedReplyId}`, isBeyondLoadedPages);
   const isPartial = isBeyondLoadedPages && Boolean(focusedReply);

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { useServices } from '../context/ServicesContext';
 import { getDeviceTimezone } from '../services/device';
-import { selectCanSync, selectProfilePath } from '../store/selectors';
+import { selectCanSync, selectProfile, selectProfilePath } from '../store/selectors';
 import { applyAuthState, syncSettings } from '../store/sessionThunks';
 import { useLiveDocument } from './useLiveData';
 import { useNow } from './useNow';
@@ -20,7 +20,8 @@ function useSettingsSync() {
   const dispatch = useDispatch();
   const canSync = useSelector(selectCanSync);
   const timezone = useDeviceTimezone();
-  // A denied profile suggests a deletion from another device, which the sync confirms.
+  // A missing or denied profile suggests a deletion from another device, which the sync confirms.
+  const isProfileMissing = useSelector((state) => selectProfile(state) === null);
   const denialCount = useSelector(
     (state) => state.cache[selectProfilePath(state)]?.denialCount ?? 0,
   );
@@ -33,7 +34,7 @@ function useSettingsSync() {
     }
     attemptSync();
     return () => clearInterval(timer);
-  }, [canSync, denialCount, dispatch, timezone]);
+  }, [canSync, denialCount, dispatch, isProfileMissing, timezone]);
 }
 
 export function useSessionSync() {

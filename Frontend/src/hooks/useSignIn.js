@@ -9,33 +9,40 @@ export function useSignIn() {
   const emailField = useField();
   const codeField = useField();
   const [challenge, setChallenge] = useState(null);
-  const email = parseEmail(emailField.value);
 
-  async function sendCode() {
-    if (!email) return emailField.setError(SIGN_IN_MESSAGES.invalidEmail);
-    setChallenge(await callFunction('requestSignInCode', { email, adult: true }));
-    return codeField.setValue('');
+  async function sendCode(rawEmail) {
+    const email = parseEmail(rawEmail);
+    if (!email) {
+      emailField.setError(SIGN_IN_MESSAGES.invalidEmail);
+      return;
+    }
+    const { challengeId } = await callFunction('requestSignInCode', { email, adult: true });
+    setChallenge({ challengeId, email });
+    codeField.setValue('');
   }
 
   async function submitCode() {
     const code = parseCode(codeField.value);
-    if (!code) return codeField.setError(SIGN_IN_MESSAGES.invalidCode);
-
+    if (!code) {
+      codeField.setError(SIGN_IN_MESSAGES.invalidCode);
+      return;
+    }
     // A code works once, so its token is kept in case Auth cannot be reached.
     const { challengeId } = challenge;
     const token =
       challenge.token ?? (await callFunction('confirmSignInCode', { challengeId, code })).token;
-    setChallenge({ challengeId, token });
-    return signIn(token);
+    setChallenge({ ...challenge, token });
+    await signIn(token);
   }
 
   return {
-    email,
     emailField,
     codeField,
-    isCodeSent: challenge !== null,
-    requestCode: useAction(sendCode),
-    resendCode: useAction(sendCode, { successMessage: 'We sent you a new code.' }),
+    recipient: challenge?.email,
+    requestCode: useAction(() => sendCode(emailField.value)),
+    resendCode: useAction(() => sendCode(challenge.email), {
+      successMessage: 'We sent you a new code.',
+    }),
     confirmCode: useAction(submitCode),
     changeAddress: () => setChallenge(null),
   };

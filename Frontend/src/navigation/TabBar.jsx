@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { AppText } from '../components/common/AppText';
 import { Dot } from '../components/common/Dot';
@@ -16,6 +16,8 @@ const TABS = {
   RollCall: { label: 'Roll Call', Icon: HandIcon },
   Me: { label: 'Me', Icon: UserIcon },
 };
+// iOS has no trait for a tab.
+const TAB_ROLE = Platform.select({ ios: 'button', default: 'tab' });
 const COMPOSE_SIZE = 56;
 const COMPOSE_RISE = 18;
 const PRELOAD_DELAY_MS = 1000;
@@ -31,7 +33,7 @@ function Tab({ route, isSelected, hasDot, navigation, style }) {
 
   return (
     <Touchable
-      role="tab"
+      role={TAB_ROLE}
       aria-label={hasDot ? `${label}, reports are waiting` : label}
       aria-selected={isSelected}
       style={[styles.tab, style]}

@@ -41,6 +41,9 @@ export function createResilientListener(listen, { onData, onDenied, onStallChang
     if (onDenied && error.code === 'permission-denied') {
       clearStall();
       onDenied();
+    } else if (error.code === 'failed-precondition') {
+      // An index that is still building affects one query, not the connection.
+      clearStall();
     } else {
       startStallTimer();
     }

@@ -1,4 +1,3 @@
-import { PAGE_SIZE } from '@glowworm/domain/limits';
 import isDeepEqual from 'fast-deep-equal';
 import { BLOCKS_KEY, FEED_KEY } from '../services/queries';
 import { loadValues, saveValue } from '../services/storage';
@@ -18,12 +17,13 @@ function selectSavedCache(state) {
   );
   const savedCache = Object.fromEntries(savedKeys.map((key) => [key, state.cache[key]]));
 
-  // Only the first page is always live, so only there is a hidden pulse sure to be taken out.
+  // Only the first page's listener is always open, so only its rows are known not to be hidden.
   const feed = state.cache[FEED_KEY];
   if (feed) {
+    const items = feed.items.filter(({ id }) => feed.firstPageIds?.includes(id) ?? true);
     savedCache[FEED_KEY] = {
-      items: feed.items.slice(0, PAGE_SIZE),
-      isComplete: feed.isComplete && feed.items.length <= PAGE_SIZE,
+      items,
+      isComplete: feed.isComplete && items.length === feed.items.length,
     };
   }
   return savedCache;

@@ -1,4 +1,6 @@
+import { ErrorCode } from '@glowworm/domain/errorCodes';
 import { getDeviceTimezone } from '../services/device';
+import { getErrorCode } from '../utils/errorMessages';
 import { selectIsOffline, selectUserId } from './selectors';
 import { clockSynced } from './slices/deviceSlice';
 import {
@@ -31,7 +33,10 @@ export function syncSettings() {
       dispatch(clockSynced(Date.parse(now) - Date.now()));
       return true;
     } catch (error) {
-      const isAccountDeleted = error.code === 'functions/permission-denied';
+      // A bare 403 from a proxy or from IAM has the same HTTPS code, but no details.
+      const isAccountDeleted =
+        error.code === 'functions/permission-denied' &&
+        getErrorCode(error) === ErrorCode.NOT_ALLOWED;
       if (isAccountDeleted) await services.signOut();
       return isAccountDeleted;
     }

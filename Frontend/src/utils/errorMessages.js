@@ -18,7 +18,7 @@ export function getErrorCode(error) {
   return error.details?.code;
 }
 
-/** `overrides` maps an error code to words that suit one action better. */
+/** `overrides` maps an error code to the message for one action. */
 export function describeError(error, overrides = {}) {
   const errorCode = getErrorCode(error);
   if (errorCode === ErrorCode.SUSPENDED) return describeSuspension(Date.parse(error.details.until));

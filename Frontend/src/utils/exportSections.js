@@ -13,7 +13,7 @@ function describeDailyCounts(counts) {
 }
 
 /** A title and a row formatter for each collection in an export. */
-export const EXPORT_SECTIONS = {
+const EXPORT_SECTIONS = {
   signInIdentities: ['Sign-in', (row) => `A keyed hash of your address: ${row.addressHash}`],
   pulses: ['Pulses', describePost],
   replies: ['Replies', describePost],

@@ -5,8 +5,8 @@ import { sendChallenge, verifyChallenge } from '../signIn/challenges.js';
 import { completeDeletion, getDeletionRef, recordDeletion } from './pendingDeletions.js';
 
 /**
- * Closes the account if `shouldClose(user)` agrees, then deletes its data. Also resumes a deletion
- * that was cut short. Returns whether there was anything to delete.
+ * Closes the account if `shouldClose(user)` is true, then deletes its data. Also resumes a deletion
+ * that was interrupted. Returns whether there was anything to delete.
  */
 export async function deleteAccountIf(context, userId, shouldClose) {
   const deletion = await runTransaction(context, async (transaction) => {

@@ -6,7 +6,7 @@ import { deleteAddressRecords } from '../signIn/signIn.js';
 const POST_FIELDS = ['id', 'text', 'status', 'removalReason', 'createdAt'];
 
 /**
- * Every place outside `users` where a user id is stored. Deletion and export both work from it.
+ * Every field outside `users` that stores a user id. Deletion and export both work from it.
  *
  * - `exportedFields` marks the member's own data. Entries without it are other people's data that
  *   points at the member, or copies of what the user document says, and are never exported.

@@ -20,10 +20,14 @@ export function recordDeletion(context, transaction, { userId, pulseId = null })
   return deletion;
 }
 
+export function deletePulseData(context, pulseId) {
+  return deleteOwnedData(context, PULSE_DATA, pulseId);
+}
+
 /** Idempotent, and safe to run while another call works on the same deletion. */
 export async function completeDeletion(context, deletion) {
   if (deletion.pulseId) {
-    await deleteOwnedData(context, PULSE_DATA, deletion.pulseId);
+    await deletePulseData(context, deletion.pulseId);
     await getDeletionRef(context, deletion).delete();
     return;
   }

@@ -2,7 +2,7 @@ import { ErrorCode } from '@glowworm/domain/errorCodes';
 import { REPORT_REASONS } from '@glowworm/domain/moderation';
 import { runAsModerator } from '../../core/callers.js';
 import { ApiError } from '../../core/errors.js';
-import { completeDeletion, recordDeletion } from '../deletion/pendingDeletions.js';
+import { deletePulseData, recordDeletion } from '../deletion/pendingDeletions.js';
 import { getPostRef } from '../posts.js';
 import { updatePostStatus } from './postStatus.js';
 import { getQueueItemRef, queryReportsAgainst } from './queue.js';
@@ -44,5 +44,6 @@ export async function resolveReports(context, caller, { action, ...target }) {
     return recordDeletion(context, transaction, { userId: authorId, pulseId: targetId });
   });
 
-  if (deletion) await completeDeletion(context, deletion);
+  // The record stays pending: the job's second pass takes a reply that was in flight just now.
+  if (deletion) await deletePulseData(context, targetId);
 }

@@ -52,7 +52,7 @@ export async function publishIfElected(context, rollCall) {
   await publishTotal(context, rollCall.id);
 }
 
-/** Keeps totals exact even if an elected caller died, then deletes the shards of ended calls. */
+/** Keeps totals exact even if an elected caller failed, then deletes the shards of ended calls. */
 export async function finalizeRollCalls(context) {
   const { rollCallShards } = context.collections;
   const expiredShards = rollCallShards.where('expiresAt', '<=', new Date(context.clock.now()));

@@ -24,7 +24,13 @@ export function FeelingCounts({ counts }) {
   return (
     <Row gap="md" wraps>
       {FEELINGS.filter((feeling) => counts[feeling] > 0).map((feeling) => (
-        <Row key={feeling} role="img" aria-label={`${feeling} ${counts[feeling]}`} gap="xs">
+        <Row
+          key={feeling}
+          collapsable={false}
+          role="img"
+          aria-label={`${feeling} ${counts[feeling]}`}
+          gap="xs"
+        >
           <FeelingIcon feeling={feeling} />
           <AppText variant="caption">{counts[feeling]}</AppText>
         </Row>

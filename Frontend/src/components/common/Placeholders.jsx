@@ -40,7 +40,7 @@ export function LoadingState({ cardCount = 3 }) {
   const isOffline = useSelector(selectIsOffline);
   if (isOffline) return <Aside>More will load when you are back online.</Aside>;
   return (
-    <Column role="progressbar" aria-label="Loading" gap="md">
+    <Column accessible role="progressbar" aria-label="Loading" gap="md">
       {Array.from({ length: cardCount }, (_, index) => (
         <Card key={index} gap="md">
           {SKELETON_LINE_WIDTHS.map((width) => (

@@ -7,6 +7,7 @@ import {
   GestureHandlerRootView,
 } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useEntryAnimation } from '../../hooks/useEntryAnimation';
 import { applyOpacity, colors, radii, sizes, spacing } from '../../utils/tokens';
 import { AppText } from './AppText';
@@ -19,6 +20,7 @@ export function Sheet({ title, onClose, children }) {
   const insets = useSafeAreaInsets();
   const entryStyle = useEntryAnimation({ durationMs: 280, fromY: spacing.xl });
   const swipeDown = Gesture.Fling().direction(Directions.DOWN).runOnJS(true).onStart(onClose);
+  useAnnouncement(title);
   useEffect(() => Keyboard.dismiss(), []);
 
   return (

@@ -34,18 +34,18 @@ const STEP_COPY = {
   },
 };
 
-function StepControls({ drop: { step, start, submit, close }, canWrite }) {
+function StepControls({ drop: { step, start, submit, closeSheet }, canWrite }) {
   const { openSystemSettings } = useServices();
 
   function openSettings() {
-    close();
+    closeSheet();
     openSystemSettings();
   }
 
   if (step === 'suspended') return <SuspensionNotice />;
   if (step === 'denied') return <Button label="Open settings" onPress={openSettings} />;
   if (step === 'noPosition') return <Button label="Try again" onPress={start.run} />;
-  if (step !== 'choosing') return <Button label="Done" onPress={close} />;
+  if (step !== 'choosing') return <Button label="Done" onPress={closeSheet} />;
   return (
     <>
       <FeelingPicker onSelect={submit.run} disabled={submit.isPending || !canWrite} />
@@ -67,7 +67,7 @@ export function DropControl() {
         onPress={drop.start.run}
       />
       {drop.step && (
-        <Sheet title={title} onClose={drop.close}>
+        <Sheet title={title} onClose={drop.closeSheet}>
           {message && <AppText color={colors.soft}>{message}</AppText>}
           <StepControls drop={drop} canWrite={canWrite} />
         </Sheet>

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { Fragment, useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import MapView, { Polygon, PROVIDER_GOOGLE } from 'react-native-maps';
 import { colors } from '../../utils/tokens';
@@ -16,6 +16,12 @@ const NIGHT_STYLE = [
 ];
 // Any closer would suggest more precision than a tile has.
 const MAX_ZOOM_LEVEL = 12;
+
+// react-native-maps leaves stale polygons on Android when one is inserted before another, and on
+// iOS ignores a reorder or a resize. Any such change therefore remounts them all.
+function getGeometryKey(shapes) {
+  return shapes.map(({ id, vertices }) => `${id}@${vertices[0].longitude.toFixed(2)}`).join();
+}
 
 /** Moves to `targetViewport` whenever that object changes, and reports where the member pans. */
 export function GoogleMapCanvas({
@@ -48,17 +54,19 @@ export function GoogleMapCanvas({
       onMapLoaded={onLoad}
       onRegionChangeComplete={(region) => onViewportChange(region)}
     >
-      {shapes.map((shape) => (
-        <Polygon
-          key={shape.id}
-          coordinates={shape.vertices}
-          fillColor={shape.fillColor}
-          strokeColor={shape.strokeColor}
-          strokeWidth={shape.strokeWidth}
-          tappable
-          onPress={() => onShapePress(shape)}
-        />
-      ))}
+      <Fragment key={getGeometryKey(shapes)}>
+        {shapes.map((shape) => (
+          <Polygon
+            key={shape.id}
+            coordinates={shape.vertices}
+            fillColor={shape.fillColor}
+            strokeColor={shape.strokeColor}
+            strokeWidth={shape.strokeWidth}
+            tappable
+            onPress={() => onShapePress(shape)}
+          />
+        ))}
+      </Fragment>
     </MapView>
   );
 }

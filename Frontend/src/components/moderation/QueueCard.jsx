@@ -31,15 +31,10 @@ function DecisionButtons({ queueItem }) {
       <Button
         label="Dismiss"
         variant="secondary"
-        onPress={() => decision.run({ action: 'dismiss' })}
+        onPress={decision.dismissReports}
         {...buttonProps}
       />
-      <Button
-        label="Remove"
-        variant="danger"
-        onPress={() => decision.run({ action: 'remove' })}
-        {...buttonProps}
-      />
+      <Button label="Remove" variant="danger" onPress={decision.removePost} {...buttonProps} />
       <Button
         label="Suspend handle"
         variant="danger"
@@ -49,7 +44,7 @@ function DecisionButtons({ queueItem }) {
       {isSuspending && (
         <SuspensionSheet
           queueItem={queueItem}
-          onDecide={decision.run}
+          onSuspend={decision.suspendAuthor}
           onClose={() => setIsSuspending(false)}
         />
       )}

@@ -7,13 +7,13 @@ import { Column } from '../common/Layout';
 import { MenuGroup, SwitchRow } from '../common/Menu';
 import { Sheet } from '../common/Sheet';
 
-export function SuspensionSheet({ queueItem: { targetType, authorHandle }, onDecide, onClose }) {
+export function SuspensionSheet({ queueItem: { targetType, authorHandle }, onSuspend, onClose }) {
   const [shouldRemove, setShouldRemove] = useState(true);
   const [isConfirmingPermanent, setIsConfirmingPermanent] = useState(false);
 
   function suspendAuthor(term) {
     onClose();
-    onDecide({ term, action: shouldRemove ? 'remove' : null });
+    onSuspend({ term, shouldRemove });
   }
 
   if (isConfirmingPermanent) {

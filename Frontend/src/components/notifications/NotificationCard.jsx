@@ -38,7 +38,7 @@ export function NotificationCard({ notification }) {
           {replyText ?? 'This reply is hidden while a moderator looks at it.'}
         </AppText>
         {!read && (
-          <View role="img" aria-label="Unread" style={styles.unread}>
+          <View collapsable={false} role="img" aria-label="Unread" style={styles.unread}>
             <Dot />
           </View>
         )}

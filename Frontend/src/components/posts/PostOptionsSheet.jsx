@@ -49,10 +49,10 @@ function MenuStep({ postType, post, goToStep }) {
 function ReportStep({ actions, goToStep, onClose }) {
   const isOffline = useSelector(selectIsOffline);
 
-  async function submitReport(reason) {
-    onClose();
-    const wasFiled = await actions.reportPost(reason);
-    if (wasFiled && reason === 'self_harm') goToStep('helpOffer');
+  function submitReport(reason) {
+    actions.reportPost(reason);
+    if (reason === 'self_harm') goToStep('helpOffer');
+    else onClose();
   }
 
   return (
@@ -73,11 +73,12 @@ function ReportStep({ actions, goToStep, onClose }) {
   );
 }
 
-function HelpOfferStep({ onClose }) {
+function HelpOfferStep({ actions, onClose }) {
   return (
     <>
+      <FieldError message={actions.hasReportFailed && 'Your report did not go through.'} />
       <AppText color={colors.soft}>
-        A moderator will see this first, but nobody watches the app live. If it has shaken you,
+        Moderators see these reports first, but nobody watches the app live. If it has shaken you,
         there are people you can talk to.
       </AppText>
       <HelpButton variant="primary" onOpen={onClose} />

@@ -10,17 +10,7 @@ import { useSignIn } from '../../hooks/useSignIn';
 
 function AddressStep({ signIn: { emailField, requestCode }, onOpenPolicies }) {
   return (
-    <ScrollScreen
-      header={<StackHeader title="Sign in" />}
-      footer={
-        <Button
-          label="Send me a code"
-          needsConnection
-          isBusy={requestCode.isPending}
-          onPress={requestCode.run}
-        />
-      }
-    >
+    <>
       <AppText variant="pulse">New or returning, all you need is a code.</AppText>
       <TextField
         label="E-mail address"
@@ -33,26 +23,16 @@ function AddressStep({ signIn: { emailField, requestCode }, onOpenPolicies }) {
         onSubmitEditing={requestCode.run}
       />
       <Button label="Rules and privacy" variant="quiet" onPress={onOpenPolicies} />
-    </ScrollScreen>
+    </>
   );
 }
 
-function CodeStep({ signIn: { email, codeField, confirmCode, resendCode, changeAddress } }) {
+function CodeStep({ signIn: { recipient, codeField, confirmCode, resendCode, changeAddress } }) {
   return (
-    <ScrollScreen
-      header={<StackHeader title="Sign in" />}
-      footer={
-        <Button
-          label="Sign in"
-          needsConnection
-          isBusy={confirmCode.isPending}
-          onPress={confirmCode.run}
-        />
-      }
-    >
+    <>
       <Column>
         <AppText variant="pulse">We sent a code to</AppText>
-        <AppText variant="strong">{email}</AppText>
+        <AppText variant="strong">{recipient}</AppText>
       </Column>
       <TextField
         label="Code"
@@ -73,12 +53,27 @@ function CodeStep({ signIn: { email, codeField, confirmCode, resendCode, changeA
         />
         <Button label="Change address" variant="quiet" onPress={changeAddress} />
       </Column>
-    </ScrollScreen>
+    </>
   );
 }
 
 export function SignInScreen({ navigation }) {
   const signIn = useSignIn();
-  if (signIn.isCodeSent) return <CodeStep signIn={signIn} />;
-  return <AddressStep signIn={signIn} onOpenPolicies={() => navigation.navigate('Policies')} />;
+  const [label, action] = signIn.recipient
+    ? ['Sign in', signIn.confirmCode]
+    : ['Send me a code', signIn.requestCode];
+  return (
+    <ScrollScreen
+      header={<StackHeader title="Sign in" />}
+      footer={
+        <Button label={label} needsConnection isBusy={action.isPending} onPress={action.run} />
+      }
+    >
+      {signIn.recipient ? (
+        <CodeStep signIn={signIn} />
+      ) : (
+        <AddressStep signIn={signIn} onOpenPolicies={() => navigation.navigate('Policies')} />
+      )}
+    </ScrollScreen>
+  );
 }

@@ -4,7 +4,8 @@ import { mergePage } from '../../utils/paging';
 
 /**
  * The last server-confirmed result of each subscription, by key. An entry is
- * `{ data, denialCount }` for a document or a query, and `{ items, isComplete }` for a paged list.
+ * `{ data, denialCount }` for a document or a query, and `{ items, isComplete, firstPageIds }` for
+ * a paged list.
  */
 export const cacheSlice = createSlice({
   name: 'cache',
@@ -19,7 +20,9 @@ export const cacheSlice = createSlice({
       state[key].denialCount += 1;
     },
     pageReceived(state, { payload: { query, items } }) {
-      state[query.key] = mergePage(original(state)[query.key], query, items);
+      const list = original(state)[query.key];
+      const firstPageIds = query.startAfter ? list?.firstPageIds : items.map((item) => item.id);
+      state[query.key] = { ...mergePage(list, query, items), firstPageIds };
     },
     refreshStarted(state, { payload: key }) {
       if (state[key]) state[key].isRefreshing = true;

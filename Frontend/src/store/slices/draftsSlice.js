@@ -14,7 +14,12 @@ export const draftsSlice = createSlice({
     },
     sendConfirmed(state, { payload: { key, text } }) {
       // Anything typed while the send was in flight stays.
-      if (state[key]?.text === text) delete state[key];
+      const draftText = state[key]?.text ?? '';
+      const unsentText = (
+        draftText.startsWith(text) ? draftText.slice(text.length) : draftText
+      ).trimStart();
+      if (unsentText) state[key] = { text: unsentText };
+      else delete state[key];
     },
   },
 });
