@@ -7,7 +7,7 @@ import { getTileBounds, TILE_DEGREES } from './tiles.js';
 // A viewport is `{ latitude, longitude, latitudeDelta, longitudeDelta }`, as in react-native-maps.
 
 // Google's map lags beyond about this many polygons.
-export const MAX_SHAPE_COUNT = 300;
+const MAX_SHAPE_COUNT = 300;
 const MAX_TILE_VIEW_DEGREES = 3;
 const CLUSTERS_PER_VIEWPORT_WIDTH = 9;
 const CIRCLE_VERTEX_COUNT = 24;

@@ -1,4 +1,4 @@
-export const USER_ID = 'user-1';
+const USER_ID = 'user-1';
 export const NOW = Date.parse('2027-01-07T12:00:00Z');
 
 const idToken = `e30.${btoa(JSON.stringify({ sub: USER_ID, iat: 0, exp: 3600 }))}.`;
@@ -31,7 +31,7 @@ const QUERY_RESULTS = {
 
 const EXPORTED_COLLECTIONS =
   'signInIdentities pulses replies reactions feelingDrops checkIns notifications reports blocks dailyCounts';
-export const ACCOUNT_EXPORT = {
+const ACCOUNT_EXPORT = {
   account: profile,
   ...Object.fromEntries(EXPORTED_COLLECTIONS.split(' ').map((name) => [name, []])),
 };

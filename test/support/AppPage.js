@@ -5,7 +5,7 @@ import { extractCode, LONDON_TILE_ID } from './colony.js';
 import { installFirestoreProbe } from './firestoreProbe.js';
 import { requestJson } from './http.js';
 
-export const PHONE_POSITION = getTileCenter(LONDON_TILE_ID);
+const PHONE_POSITION = getTileCenter(LONDON_TILE_ID);
 
 export function callDevConsole(route, body) {
   return requestJson(`${getServiceUrl('console')}/api/${route}`, body);

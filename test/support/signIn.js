@@ -10,13 +10,12 @@ export async function requestCode(backend, email, ipAddress) {
   return { challengeId, code: extractCode(backend.inbox.listMessages(email)[0]) };
 }
 
-/** Returns the user id. Creates the Auth user, as redeeming the token on a phone would. */
+/** Returns the user id. */
 export async function signInByMail(backend, email, ipAddress) {
   const { token } = await backend.callSignedOut(
     'confirmSignInCode',
     await requestCode(backend, email, ipAddress),
   );
   const { uid } = JSON.parse(Buffer.from(token.split('.')[1], 'base64url'));
-  await backend.context.auth.importUsers([{ uid }]);
   return uid;
 }

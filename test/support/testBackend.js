@@ -12,7 +12,7 @@ import { runAllJobs } from '../../dev/stack/jobRunner.js';
 import { startSmtpInbox } from '../../dev/stack/smtpInbox.js';
 import { createColony } from './colony.js';
 
-export const START_TIME = '2027-01-07T12:00:00Z';
+const START_TIME = '2027-01-07T12:00:00Z';
 
 function createMovableClock(isoTime) {
   let offsetMs = Date.parse(isoTime) - Date.now();

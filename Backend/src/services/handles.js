@@ -4,7 +4,7 @@ import { runAsUser } from '../core/callers.js';
 import { ApiError } from '../core/errors.js';
 
 // The prefix is needed because `__abc__` is a valid handle and an illegal document id.
-export function getHandleRef(context, handle) {
+function getHandleRef(context, handle) {
   return context.collections.handles.doc(`@${handle}`);
 }
 

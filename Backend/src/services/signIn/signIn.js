@@ -36,6 +36,15 @@ function createUserRecord(createdAt) {
   };
 }
 
+// The server creates it, because the project has client sign-up turned off.
+async function createAuthUser(context, userId) {
+  try {
+    await context.auth.createUser({ uid: userId });
+  } catch (error) {
+    if (error.code !== 'auth/uid-already-exists') throw error;
+  }
+}
+
 export async function requestSignInCode(context, { ipAddress }, { email }) {
   return { challengeId: await sendChallenge(context, { purpose: 'signIn', email, ipAddress }) };
 }
@@ -43,6 +52,7 @@ export async function requestSignInCode(context, { ipAddress }, { email }) {
 export async function confirmSignInCode(context, caller, { challengeId, code }) {
   const addressHash = await verifyChallenge(context, { purpose: 'signIn', challengeId, code });
   const userId = await findOrCreateUserId(context, addressHash);
+  await createAuthUser(context, userId);
   return { token: await context.auth.createCustomToken(userId) };
 }
 

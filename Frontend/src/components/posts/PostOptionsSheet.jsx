@@ -5,6 +5,7 @@ import { selectIsOffline, selectUserId } from '../../store/selectors';
 import { colors } from '../../utils/tokens';
 import { AppText } from '../common/AppText';
 import { Confirmation } from '../common/Confirmation';
+import { FieldError } from '../common/FieldError';
 import { BanIcon, FlagIcon, TrashIcon } from '../common/icons';
 import { MenuGroup, MenuRow } from '../common/Menu';
 import { Sheet } from '../common/Sheet';
