@@ -13,6 +13,7 @@ const outputDirectory = createTemporaryDirectory();
 await runInFrontend('expo', [
   'export',
   '--no-bytecode',
+  '--no-minify',
   '--source-maps',
   '--output-dir',
   outputDirectory,

@@ -2,7 +2,7 @@ import { getMemberDayId } from '@glowworm/domain/documentIds';
 import { getRollCall } from '@glowworm/domain/rollCall';
 import { SECOND_MS } from '@glowworm/domain/time';
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useDeferredValue, useEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { selectTimezone, selectUserId } from '../store/selectors';
 import { syncSettings } from '../store/sessionThunks';
@@ -26,10 +26,11 @@ export function useRollCall() {
   const checkInAction = useCallable('rollCallCheckIn');
   const [totalAtTap, setTotalAtTap] = useState(null);
 
-  // Seconds matter here, so the clock is corrected again on each visit.
+  // Seconds matter here, so the clock is corrected again on each visit, once the tab has painted.
+  const shouldSyncClock = useDeferredValue(isFocused);
   useEffect(() => {
-    if (isFocused) dispatch(syncSettings());
-  }, [dispatch, isFocused]);
+    if (shouldSyncClock) dispatch(syncSettings());
+  }, [dispatch, shouldSyncClock]);
 
   // The total is published up to a second after the member's own check-in.
   const countBeforeTap = totalAtTap?.id === id ? totalAtTap.count : 0;
