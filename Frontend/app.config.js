@@ -1,7 +1,3 @@
-import { assertRequiredSettings } from './src/config/settings.js';
-
-assertRequiredSettings();
-
 const BACKGROUND_COLOR = '#0A0E19';
 
 export default {

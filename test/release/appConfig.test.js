@@ -1,6 +1,10 @@
 import assert from 'node:assert/strict';
+import { copyFile } from 'node:fs/promises';
+import path from 'node:path';
 import { test } from 'node:test';
+import { execa } from 'execa';
 import { runInFrontend } from '../support/releaseBuild.js';
+import { createTemporaryDirectory } from '../support/temporaryDirectory.js';
 
 const { stdout } = await runInFrontend('expo', ['config', '--type', 'introspect', '--json'], {
   EXPO_PUBLIC_ANDROID_MAPS_KEY: 'android-key',
@@ -44,4 +48,10 @@ test('the build stops and names a missing setting', async () => {
   await assert.rejects(runInFrontend('npm', ['run', 'build'], { EXPO_PUBLIC_CONTACT_EMAIL: '' }), {
     stderr: /Set EXPO_PUBLIC_CONTACT_EMAIL in Frontend\/\.env/,
   });
+});
+
+test('a copy of .env.example satisfies the settings check', async () => {
+  const cwd = createTemporaryDirectory();
+  await copyFile('Frontend/.env.example', `${cwd}/.env`);
+  await assert.doesNotReject(execa('node', [path.resolve('scripts/checkAppSettings.js')], { cwd }));
 });
