@@ -65,7 +65,10 @@ export function sortByDistance(points, origin) {
     .sort((a, b) => a.distanceMeters - b.distanceMeters);
 }
 
-/** Returns the distinct regions of `coordinates`, earlier ones first, as many as one query takes. */
+/**
+ * Returns the distinct regions of `coordinates`, earlier ones first, as many as one query
+ * takes.
+ */
 export function selectRegionIds(coordinates) {
   return [...new Set(coordinates.map(getRegionId))].slice(0, MAX_REGIONS_PER_QUERY).sort();
 }

@@ -71,7 +71,10 @@ export class Stack {
   }
 }
 
-/** Runs `main(stack)` as a whole program. The stack stops on return, on an error and on a signal. */
+/**
+ * Runs `main(stack)` as a whole program. The stack stops on return, on an error and on a
+ * signal.
+ */
 export async function runWithStack(options, main) {
   const stack = new Stack(options);
   async function stopAndExit(exitCode) {

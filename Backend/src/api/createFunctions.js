@@ -14,9 +14,8 @@ const CALLABLE_OPTIONS = {
 };
 
 /**
- * Returns every deployable function by name. `getContext` returns the instance's one context, lazily
- * because settings cannot be read at load time.
- * `optionsByName` holds an entry's own deployment options.
+ * Returns every deployable function by name. `getContext` returns the instance's one context,
+ * lazily because settings cannot be read at load time. `optionsByName` adds deployment options.
  */
 export function createFunctions({ getContext, optionsByName = {} }) {
   const functions = {};

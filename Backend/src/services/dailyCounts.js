@@ -5,7 +5,10 @@ import { getLocalDay } from '@glowworm/domain/time';
 import { FieldValue } from 'firebase-admin/firestore';
 import { ApiError } from '../core/errors.js';
 
-/** Locks today's counter. `consumeSlot()` spends one slot in `transaction` and returns what remains. */
+/**
+ * Locks today's counter. `consumeSlot()` spends one slot in `transaction` and returns what
+ * remains.
+ */
 export async function getDailyQuota(context, transaction, user, counterName) {
   const localDay = getLocalDay(context.clock.now(), user.timezone);
   const countsRef = context.collections.dailyCounts.doc(getMemberDayId(user.id, localDay));

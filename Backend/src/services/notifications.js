@@ -14,7 +14,10 @@ function isPushDue(recipient, nowMs) {
   return !lastPushAt || nowMs - lastPushAt.toMillis() >= PUSH_COLLAPSE_MS;
 }
 
-/** Flags the notification as the one push of its window. Returns the endpoint to send to, if any. */
+/**
+ * Flags the notification as the one push of its window. Returns the endpoint to send to, if
+ * any.
+ */
 async function claimPushWindow(context, reply) {
   const recipientRef = context.collections.users.doc(reply.pulseAuthorId);
   const now = context.clock.now();

@@ -3,7 +3,10 @@ import { Animated, Easing } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectIsMotionReduced } from '../store/selectors';
 
-/** Returns an animated style that fades a view in from an offset, or no motion when it is reduced. */
+/**
+ * Returns an animated style that fades a view in from an offset, or no motion when it is
+ * reduced.
+ */
 export function useEntryAnimation({ durationMs, fromX = 0, fromY = 0 }) {
   const isMotionReduced = useSelector(selectIsMotionReduced);
   const [progress] = useState(() => new Animated.Value(isMotionReduced ? 1 : 0));

@@ -17,7 +17,10 @@ export async function requestLocationPermission() {
   return status === 'granted';
 }
 
-/** Resolves to the jittered tile id, or null if no position comes. No coordinate leaves this file. */
+/**
+ * Resolves to the jittered tile id, or null if no position comes. No coordinate leaves this
+ * file.
+ */
 export async function findCurrentTileId() {
   let timer;
   const timeout = new Promise((resolve) => {

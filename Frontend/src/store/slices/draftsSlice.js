@@ -1,6 +1,9 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-/** `{ text, attempt }` by draft key. `attempt` is the `{ id, text }` of the last unconfirmed send. */
+/**
+ * `{ text, attempt }` by draft key. `attempt` is the `{ id, text }` of the last unconfirmed
+ * send.
+ */
 export const draftsSlice = createSlice({
   name: 'drafts',
   initialState: {},
