@@ -133,6 +133,16 @@ test('an error is announced to the screen reader', async () => {
   );
 });
 
+test('an open Roll Call is announced only on its own tab', async () => {
+  const { announceForAccessibility } = AccessibilityInfo;
+  announceForAccessibility.mockClear();
+  await launchSignedIn({ now: Date.parse('2027-01-07T21:00:10Z') });
+  await advanceTime(2000);
+  expect(announceForAccessibility).not.toHaveBeenCalledWith('Roll Call is open.');
+  await openTab('Roll Call');
+  expect(announceForAccessibility).toHaveBeenCalledWith('Roll Call is open.');
+});
+
 test('a help line opens the dialler', async () => {
   await launchApp();
   await pressControl('Need help now?');

@@ -1,5 +1,6 @@
 import { ROLL_CALL_DURATION_MS } from '@glowworm/domain/rollCall';
 import { DAY_MS, SECOND_MS } from '@glowworm/domain/time';
+import { useIsFocused } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -43,7 +44,9 @@ export function UpcomingPhase({ countdownMs }) {
 export function OpenPhase({ count, remainingMs, hasCheckedIn, isCheckingIn, checkIn }) {
   const isOffline = useSelector(selectIsOffline);
   const isAnswered = hasCheckedIn || isCheckingIn;
-  useAnnouncement(hasCheckedIn ? 'You are counted.' : 'Roll Call is open.');
+  const statusMessage = hasCheckedIn ? 'You are counted.' : 'Roll Call is open.';
+  // The tab is preloaded, and an announcement from behind another tab would be a reminder.
+  useAnnouncement(useIsFocused() ? statusMessage : null);
   return (
     <>
       <RollCallDial progress={remainingMs / ROLL_CALL_DURATION_MS} lightCount={count}>
