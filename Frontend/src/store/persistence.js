@@ -1,3 +1,4 @@
+import { createSelector } from '@reduxjs/toolkit';
 import isDeepEqual from 'fast-deep-equal';
 import { BLOCKS_KEY, FEED_KEY } from '../services/queries';
 import { loadValues, saveValue } from '../services/storage';
@@ -7,18 +8,16 @@ import { errorShown } from './slices/toastSlice';
 const SAVE_FAILED_MESSAGE = 'We could not save to this phone. Its storage may be full.';
 
 /** Just what Colony needs to draw itself without a connection. */
-function selectSavedCache(state) {
-  const latestCountsKey = Object.keys(state.cache)
+function pickSavedEntries(cache, profilePath) {
+  const latestCountsKey = Object.keys(cache)
     .filter((key) => key.startsWith('dailyCounts/'))
     .sort()
     .at(-1);
-  const savedKeys = [selectProfilePath(state), BLOCKS_KEY, latestCountsKey].filter(
-    (key) => key in state.cache,
-  );
-  const savedCache = Object.fromEntries(savedKeys.map((key) => [key, state.cache[key]]));
+  const savedKeys = [profilePath, BLOCKS_KEY, latestCountsKey].filter((key) => key in cache);
+  const savedCache = Object.fromEntries(savedKeys.map((key) => [key, cache[key]]));
 
   // Only the first page's listener is always open, so only its rows are known not to be hidden.
-  const feed = state.cache[FEED_KEY];
+  const feed = cache[FEED_KEY];
   if (feed) {
     const items = feed.items.filter(({ id }) => feed.firstPageIds?.includes(id) ?? true);
     savedCache[FEED_KEY] = {
@@ -28,6 +27,12 @@ function selectSavedCache(state) {
   }
   return savedCache;
 }
+
+// Memoized, because it is selected after every action, each keystroke of a draft included.
+const selectSavedCache = createSelector(
+  [(state) => state.cache, selectProfilePath],
+  pickSavedEntries,
+);
 
 const SAVED_SLICES = {
   session: (state) => ({ ...state.session, isDeleting: false }),
