@@ -82,16 +82,18 @@ function createClusterShapes(points, viewport, kind) {
   });
 }
 
+export function getViewportBounds({ latitude, longitude, latitudeDelta, longitudeDelta }) {
+  return {
+    south: latitude - latitudeDelta / 2,
+    north: latitude + latitudeDelta / 2,
+    west: longitude - longitudeDelta / 2,
+    east: longitude + longitudeDelta / 2,
+  };
+}
+
 export function getViewportRegionIds(viewport) {
   if (!isTileZoom(viewport)) return [];
-  return selectRegionIds(
-    getCorners({
-      south: viewport.latitude - viewport.latitudeDelta / 2,
-      north: viewport.latitude + viewport.latitudeDelta / 2,
-      west: viewport.longitude - viewport.longitudeDelta / 2,
-      east: viewport.longitude + viewport.longitudeDelta / 2,
-    }),
-  );
+  return selectRegionIds(getCorners(getViewportBounds(viewport)));
 }
 
 /** Returns at most MAX_SHAPE_COUNT polygons, of kind 'tile', 'tileCluster' or 'cellCluster'. */

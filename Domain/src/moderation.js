@@ -8,3 +8,7 @@ export const PERMANENT_SUSPENSION_END_MS = Date.UTC(9999, 0, 1, 12);
 export function isSuspended(suspendedUntilMs, nowMs) {
   return (suspendedUntilMs ?? 0) > nowMs;
 }
+
+export function isPermanentSuspension(suspendedUntilMs) {
+  return suspendedUntilMs >= PERMANENT_SUSPENSION_END_MS;
+}

@@ -1,4 +1,5 @@
 import 'leaflet/dist/leaflet.css';
+import { getViewportBounds } from '@glowworm/domain/mapShapes';
 import { colors } from '@glowworm/frontend/src/utils/tokens';
 import * as Leaflet from 'leaflet';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
@@ -19,11 +20,9 @@ const MAP_OPTIONS = {
   ],
 };
 
-function toBounds({ latitude, longitude, latitudeDelta, longitudeDelta }) {
-  return [
-    [latitude - latitudeDelta / 2, longitude - longitudeDelta / 2],
-    [latitude + latitudeDelta / 2, longitude + longitudeDelta / 2],
-  ];
+function toBounds(viewport) {
+  const { south, north, west, east } = getViewportBounds(viewport);
+  return Leaflet.latLngBounds([south, west], [north, east]);
 }
 
 function toViewport(bounds) {

@@ -4,7 +4,7 @@ import { execa } from 'execa';
 const POLL_INTERVAL_MS = 200;
 const STARTUP_TIMEOUT_MS = 180_000;
 
-/** Keeps the Expo and Firebase tools from calling anything outside this machine. */
+/** Turns off the telemetry, update checks and metadata probe of the Expo and Firebase tools. */
 export const OFFLINE_ENV = {
   EXPO_NO_TELEMETRY: '1',
   EXPO_OFFLINE: '1',

@@ -1,4 +1,4 @@
-import pMap from 'p-map';
+import { runEach } from '../core/runEach.js';
 import {
   deleteExpiredRecords,
   deleteOrphanedAuthUsers,
@@ -18,7 +18,6 @@ export const JOBS = {
   publishAggregates: { schedule: 'every 1 minutes', steps: [finalizeRollCalls, aggregateMap] },
 };
 
-/** Runs every step even if one fails, then rejects with all failures. */
-export async function runJob(context, name) {
-  await pMap(JOBS[name].steps, (step) => step(context), { concurrency: 1, stopOnError: false });
+export function runJob(context, name) {
+  return runEach(JOBS[name].steps, (step) => step(context));
 }

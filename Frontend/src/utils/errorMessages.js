@@ -2,13 +2,14 @@ import { ErrorCode } from '@glowworm/domain/errorCodes';
 import { SIGN_IN_MESSAGES } from '@glowworm/domain/signIn';
 import { describeSuspension } from './format';
 
+export const DAILY_LIMIT_MESSAGE = 'You have reached the limit until midnight.';
 const UNREACHABLE_MESSAGE = 'We could not reach Glowworm. Please try again in a moment.';
 
 const REFUSAL_MESSAGES = {
   ...SIGN_IN_MESSAGES,
   [ErrorCode.HANDLE_TAKEN]: 'That handle is taken. Try another.',
   [ErrorCode.INVALID_INPUT]: 'That did not look right to us. Please check it and try again.',
-  [ErrorCode.LIMIT_REACHED]: 'You have reached the limit until midnight.',
+  [ErrorCode.LIMIT_REACHED]: DAILY_LIMIT_MESSAGE,
   [ErrorCode.NOT_ALLOWED]: 'That is not possible here.',
   [ErrorCode.NOT_FOUND]: 'That is no longer here.',
   [ErrorCode.WINDOW_CLOSED]: 'Roll Call has closed for tonight.',

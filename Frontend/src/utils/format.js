@@ -1,10 +1,11 @@
-import { PERMANENT_SUSPENSION_END_MS } from '@glowworm/domain/moderation';
+import { isPermanentSuspension } from '@glowworm/domain/moderation';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@glowworm/domain/time';
 
 export const REASON_LABELS = { spam: 'spam', hate: 'hate', self_harm: 'self-harm', other: 'other' };
 
 // Created once, because Hermes builds each formatter through a native call.
 const NUMBER_FORMAT = new Intl.NumberFormat('en-GB');
+const dateFormatsByTimezone = new Map();
 
 export function formatNumber(value) {
   return NUMBER_FORMAT.format(value);
@@ -40,12 +41,15 @@ export function formatCountdown(durationMs) {
 }
 
 export function formatDate(epochMs, timeZone) {
-  const options = { day: 'numeric', month: 'long', year: 'numeric', timeZone };
-  return new Date(epochMs).toLocaleDateString('en-GB', options);
+  if (!dateFormatsByTimezone.has(timeZone)) {
+    const options = { day: 'numeric', month: 'long', year: 'numeric', timeZone };
+    dateFormatsByTimezone.set(timeZone, new Intl.DateTimeFormat('en-GB', options));
+  }
+  return dateFormatsByTimezone.get(timeZone).format(epochMs);
 }
 
 export function describeSuspension(untilMs, timezone) {
-  return untilMs >= PERMANENT_SUSPENSION_END_MS
+  return isPermanentSuspension(untilMs)
     ? 'Your handle is suspended for good.'
     : `Your handle is suspended until ${formatDate(untilMs, timezone)}.`;
 }

@@ -1,6 +1,6 @@
 // A deletion too large for one transaction is recorded first, so that it can be resumed.
-import pMap from 'p-map';
 import { deleteMatching } from '../../core/bulkDelete.js';
+import { runEach } from '../../core/runEach.js';
 import { PULSE_DATA, queryOwnedData, USER_DATA } from './dataOwnership.js';
 
 async function deleteOwnedData(context, entries, ownerId) {
@@ -47,8 +47,5 @@ export async function deleteAuthUser(context, userId) {
 
 export async function resumeDeletions(context) {
   const deletions = await context.collections.pendingDeletions.get();
-  await pMap(deletions.docs, (deletion) => completeDeletion(context, deletion.data()), {
-    concurrency: 1,
-    stopOnError: false,
-  });
+  await runEach(deletions.docs, (deletion) => completeDeletion(context, deletion.data()));
 }

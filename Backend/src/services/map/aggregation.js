@@ -6,6 +6,7 @@ import { getTileCenter } from '@glowworm/domain/tiles';
 import { groupBy } from 'es-toolkit';
 import { FieldPath, FieldValue } from 'firebase-admin/firestore';
 import pMap from 'p-map';
+import { runEach } from '../../core/runEach.js';
 import { runTransaction } from '../../core/transactions.js';
 import { deleteExpiredDrops } from './drops.js';
 
@@ -84,13 +85,7 @@ export async function aggregateMap(context) {
 
   const { docs } = await context.collections.dirtyTiles.get();
   const markersByRegionId = groupBy(docs, (marker) => getRegionId(getTileCenter(marker.id)));
-  // One region's failure must not leave the others stale.
-  await pMap(
-    Object.entries(markersByRegionId),
-    ([id, markers]) => publishRegion(context, id, markers),
-    {
-      concurrency: 1,
-      stopOnError: false,
-    },
+  await runEach(Object.entries(markersByRegionId), ([regionId, markers]) =>
+    publishRegion(context, regionId, markers),
   );
 }

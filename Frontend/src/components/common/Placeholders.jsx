@@ -17,7 +17,7 @@ export function Aside({ children }) {
   );
 }
 
-export function EmptyState({ title, message, children }) {
+export function EmptyState({ title, message }) {
   return (
     <Column gap="sm" style={styles.empty}>
       <View style={styles.light}>
@@ -30,7 +30,6 @@ export function EmptyState({ title, message, children }) {
       <AppText color={colors.soft} isCentered>
         {message}
       </AppText>
-      {children}
     </Column>
   );
 }

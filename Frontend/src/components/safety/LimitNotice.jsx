@@ -1,3 +1,4 @@
+import { DAILY_LIMIT_MESSAGE } from '../../utils/errorMessages';
 import { AppText } from '../common/AppText';
 import { Column } from '../common/Layout';
 import { HelpButton } from './HelpButton';
@@ -5,7 +6,7 @@ import { HelpButton } from './HelpButton';
 export function LimitNotice() {
   return (
     <Column>
-      <AppText isCentered>You have reached the limit until midnight.</AppText>
+      <AppText isCentered>{DAILY_LIMIT_MESSAGE}</AppText>
       <HelpButton />
     </Column>
   );

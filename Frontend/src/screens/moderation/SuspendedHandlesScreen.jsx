@@ -1,4 +1,4 @@
-import { isSuspended, PERMANENT_SUSPENSION_END_MS } from '@glowworm/domain/moderation';
+import { isPermanentSuspension, isSuspended } from '@glowworm/domain/moderation';
 import { useCallback } from 'react';
 import { useSelector } from 'react-redux';
 import { StackHeader } from '../../components/common/Headers';
@@ -20,9 +20,7 @@ function SuspendedHandle({ handle, until }) {
   return (
     <HandleRow
       handle={handle}
-      detail={
-        until >= PERMANENT_SUSPENSION_END_MS ? 'Permanent' : `Until ${formatDate(until, timezone)}`
-      }
+      detail={isPermanentSuspension(until) ? 'Permanent' : `Until ${formatDate(until, timezone)}`}
       label="Lift"
       disabled={isOwnHandle}
       isBusy={lift.isPending}
